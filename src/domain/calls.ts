@@ -1,0 +1,100 @@
+import {MAX_CALL_COUNT} from './limits';
+import type {Point} from './sheet';
+import {getOpposingColor} from './stones';
+import type {Call, CallDetails, SituationRecord} from './types';
+
+export function getTarget({
+  targetX,
+  targetY,
+}: Pick<CallDetails, 'targetX' | 'targetY'>): Point | null {
+  return targetX === null || targetY === null ? null : {x: targetX, y: targetY};
+}
+
+export function canAddCall(record: SituationRecord): boolean {
+  return record.calls.length < MAX_CALL_COUNT;
+}
+
+/** The initial form values of a call appended to `record`. */
+export function createDefaultCall(record: SituationRecord): CallDetails {
+  const previousCall = record.calls.at(-1);
+  return {
+    thrower: previousCall
+      ? getOpposingColor(previousCall.thrower)
+      : record.situation.ownColor,
+    turn: 'in',
+    weight: 'draw',
+    purpose: '',
+    missToAvoid: '',
+    targetX: null,
+    targetY: null,
+  };
+}
+
+function replaceCalls(record: SituationRecord, calls: Call[]): SituationRecord {
+  return {
+    ...record,
+    calls: calls.map((call, order) =>
+      call.order === order ? call : {...call, order},
+    ),
+  };
+}
+
+export function insertCall(
+  record: SituationRecord,
+  id: string,
+  details: CallDetails,
+  index: number,
+): SituationRecord {
+  if (!canAddCall(record)) {
+    return record;
+  }
+  const calls = [...record.calls];
+  calls.splice(index, 0, {
+    ...details,
+    id,
+    situationId: record.situation.id,
+    order: index,
+  });
+  return replaceCalls(record, calls);
+}
+
+export function updateCall(
+  record: SituationRecord,
+  callId: string,
+  changes: Partial<CallDetails>,
+): SituationRecord {
+  return replaceCalls(
+    record,
+    record.calls.map(call =>
+      call.id === callId ? {...call, ...changes} : call,
+    ),
+  );
+}
+
+export function deleteCall(
+  record: SituationRecord,
+  callId: string,
+): SituationRecord {
+  const calls = record.calls.filter(call => call.id !== callId);
+  return calls.length === record.calls.length
+    ? record
+    : replaceCalls(record, calls);
+}
+
+export function moveCall(
+  record: SituationRecord,
+  fromIndex: number,
+  toIndex: number,
+): SituationRecord {
+  if (
+    fromIndex === toIndex ||
+    !record.calls[fromIndex] ||
+    !record.calls[toIndex]
+  ) {
+    return record;
+  }
+  const calls = [...record.calls];
+  const [movedCall] = calls.splice(fromIndex, 1);
+  calls.splice(toIndex, 0, movedCall);
+  return replaceCalls(record, calls);
+}

@@ -1,0 +1,50 @@
+import {normalizeText} from './search';
+import {getDistance} from './sheet';
+import type {SheetStone, Situation} from './types';
+
+const SAME_POSITION_TOLERANCE_METERS = 0.0005;
+
+/** In the order that the Compare picker lists them. */
+export const RELATIONS = [
+  'source',
+  'duplicate',
+  'sibling',
+  'sameTitle',
+] as const;
+export type Relation = (typeof RELATIONS)[number];
+
+/** Returns what `other` is to `situation`, or null when they are unrelated. */
+export function getRelation(
+  situation: Situation,
+  other: Situation,
+): Relation | null {
+  if (other.id === situation.duplicatedFromId) {
+    return 'source';
+  }
+  if (other.duplicatedFromId === situation.id) {
+    return 'duplicate';
+  }
+  if (
+    other.duplicatedFromId !== null &&
+    other.duplicatedFromId === situation.duplicatedFromId
+  ) {
+    return 'sibling';
+  }
+  return normalizeText(other.title) === normalizeText(situation.title)
+    ? 'sameTitle'
+    : null;
+}
+
+/** Duplication assigns new ids, so stones are matched by color and position. */
+export function findDifferingStoneIds(
+  stones: readonly SheetStone[],
+  otherStones: readonly SheetStone[],
+): string[] {
+  const hasMatch = (stone: SheetStone): boolean =>
+    otherStones.some(
+      other =>
+        other.color === stone.color &&
+        getDistance(stone, other) < SAME_POSITION_TOLERANCE_METERS,
+    );
+  return stones.filter(stone => !hasMatch(stone)).map(stone => stone.id);
+}

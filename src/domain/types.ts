@@ -1,0 +1,83 @@
+import type {Point} from './sheet';
+
+export const SCHEMA_VERSION = 1;
+
+export const STONE_COLORS = ['red', 'yellow'] as const;
+export type StoneColor = (typeof STONE_COLORS)[number];
+
+export const HAMMERS = ['red', 'yellow', 'unknown'] as const;
+export type Hammer = (typeof HAMMERS)[number];
+
+export const TURNS = ['in', 'out'] as const;
+export type Turn = (typeof TURNS)[number];
+
+export const WEIGHTS = [
+  'guard',
+  'draw',
+  'tap',
+  'control',
+  'hit',
+  'peel',
+] as const;
+export type Weight = (typeof WEIGHTS)[number];
+
+/** The fields of a situation that the user edits. */
+export interface SituationDetails {
+  title: string;
+  objective: string;
+  opponent: string;
+  endNumber: number;
+  ownScore: number;
+  oppScore: number;
+  ownColor: StoneColor;
+  hammer: Hammer;
+  iceNote: string;
+}
+
+export interface Situation extends SituationDetails {
+  id: string;
+  duplicatedFromId: string | null;
+  createdAt: string;
+  updatedAt: string;
+  schemaVersion: number;
+}
+
+/** The fields of a stone that the rules depend on. */
+export interface SheetStone extends Point {
+  id: string;
+  color: StoneColor;
+}
+
+export interface Stone extends SheetStone {
+  situationId: string;
+  candidate: boolean;
+}
+
+/** The fields of a call that the user edits. */
+export interface CallDetails {
+  thrower: StoneColor;
+  turn: Turn;
+  weight: Weight;
+  purpose: string;
+  missToAvoid: string;
+  targetX: number | null;
+  targetY: number | null;
+}
+
+export interface Call extends CallDetails {
+  id: string;
+  situationId: string;
+  order: number;
+}
+
+/** The unit of storage. Each call's `order` equals its index in `calls`. */
+export interface SituationRecord {
+  situation: Situation;
+  stones: Stone[];
+  calls: Call[];
+}
+
+export interface Settings {
+  noticeAcknowledged: boolean;
+  lastOpenedSituationId: string | null;
+}
