@@ -20,6 +20,18 @@ function isTooCloseToCall(first: SheetStone, second: SheetStone): boolean {
   return gap < MEASURE_TOLERANCE_METERS - EPSILON_METERS;
 }
 
+/** Ids break a tie, so that the result does not depend on the order of the input. */
+export function compareByDistance(
+  first: SheetStone,
+  second: SheetStone,
+): number {
+  'worklet';
+  return (
+    getDistanceToButton(first) - getDistanceToButton(second) ||
+    (first.id < second.id ? -1 : 1)
+  );
+}
+
 function createZeroCount(scoringColor: 'none' | 'measure'): CountResult {
   'worklet';
   return {scoringColor, count: 0, lyingStoneIds: [], measuredPoint: null};
@@ -27,12 +39,7 @@ function createZeroCount(scoringColor: 'none' | 'measure'): CountResult {
 
 export function calculateCount(stones: readonly SheetStone[]): CountResult {
   'worklet';
-  const houseStones = stones
-    .filter(isInHouse)
-    .sort(
-      (first, second) =>
-        getDistanceToButton(first) - getDistanceToButton(second),
-    );
+  const houseStones = stones.filter(isInHouse).sort(compareByDistance);
   if (houseStones.length === 0) {
     return createZeroCount('none');
   }

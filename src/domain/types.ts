@@ -77,7 +77,14 @@ export interface SituationRecord {
   calls: Call[];
 }
 
+export type RecordsById = Record<string, SituationRecord>;
+
 export interface Settings {
   noticeAcknowledged: boolean;
   lastOpenedSituationId: string | null;
 }
+
+export const DEFAULT_SETTINGS: Settings = {
+  noticeAcknowledged: false,
+  lastOpenedSituationId: null,
+};

@@ -1,0 +1,130 @@
+import {createSlice, original, type PayloadAction} from '@reduxjs/toolkit';
+import {v4 as createId} from 'uuid';
+import {deleteCall, insertCall, moveCall, updateCall} from 'domain/calls';
+import type {Point} from 'domain/sheet';
+import {
+  createSituation,
+  duplicateSituation,
+  removeSourceLink,
+  updateDetails,
+  type CreationContext,
+} from 'domain/situation';
+import {
+  addStone,
+  clearStones,
+  deleteStone,
+  moveStone,
+  toggleCandidate,
+} from 'domain/stones';
+import type {
+  CallDetails,
+  RecordsById,
+  SituationDetails,
+  SituationRecord,
+  StoneColor,
+} from 'domain/types';
+
+interface EditMetadata {
+  situationId: string;
+  /** The id of the stone or call that the edit adds, if it adds one. */
+  newId: string;
+  timestamp: string;
+}
+
+/** Builds the case reducer of an action `(input)` that adds one record. */
+function defineCreation<Input>(
+  createRecord: (input: Input, context: CreationContext) => SituationRecord,
+) {
+  return {
+    prepare: (input: Input) => ({
+      payload: createRecord(input, {
+        createId,
+        timestamp: new Date().toISOString(),
+      }),
+    }),
+    reducer(
+      state: RecordsById,
+      {payload: record}: PayloadAction<SituationRecord>,
+    ) {
+      state[record.situation.id] = record;
+    },
+  };
+}
+
+/** Builds the case reducer of an action `(situationId, payload)` that edits one record. */
+function defineEdit<Payload>(
+  editRecord: (
+    record: SituationRecord,
+    payload: Payload,
+    newId: string,
+  ) => SituationRecord,
+) {
+  return {
+    prepare: (situationId: string, payload: Payload) => ({
+      payload,
+      meta: {
+        situationId,
+        newId: createId(),
+        timestamp: new Date().toISOString(),
+      },
+    }),
+    reducer(
+      state: RecordsById,
+      {payload, meta}: PayloadAction<Payload, string, EditMetadata>,
+    ) {
+      const record = original(state)?.[meta.situationId];
+      const editedRecord = record && editRecord(record, payload, meta.newId);
+      if (editedRecord && editedRecord !== record) {
+        const situation = {
+          ...editedRecord.situation,
+          updatedAt: meta.timestamp,
+        };
+        state[meta.situationId] = {...editedRecord, situation};
+      }
+    },
+  };
+}
+
+const initialState: RecordsById = {};
+
+export const {actions: situationActions, reducer: situationsReducer} =
+  createSlice({
+    name: 'situations',
+    initialState,
+    reducers: {
+      createSituation: defineCreation(createSituation),
+      duplicateSituation: defineCreation(duplicateSituation),
+      deleteSituation(state, {payload: situationId}: PayloadAction<string>) {
+        for (const record of Object.values(original(state) ?? {})) {
+          if (record.situation.duplicatedFromId === situationId) {
+            state[record.situation.id] = removeSourceLink(record);
+          }
+        }
+        delete state[situationId];
+      },
+      updateDetails: defineEdit<Partial<SituationDetails>>(updateDetails),
+
+      addStone: defineEdit<{color: StoneColor; position: Point}>(
+        (record, {color, position}, id) =>
+          addStone(record, {...position, id, color}),
+      ),
+      moveStone: defineEdit<{stoneId: string; position: Point}>(
+        (record, {stoneId, position}) => moveStone(record, stoneId, position),
+      ),
+      toggleCandidate: defineEdit<string>(toggleCandidate),
+      deleteStone: defineEdit<string>(deleteStone),
+      clearStones: defineEdit<void>(clearStones),
+
+      insertCall: defineEdit<{details: CallDetails; index: number}>(
+        (record, {details, index}, id) =>
+          insertCall(record, id, details, index),
+      ),
+      updateCall: defineEdit<{callId: string; changes: Partial<CallDetails>}>(
+        (record, {callId, changes}) => updateCall(record, callId, changes),
+      ),
+      moveCall: defineEdit<{fromIndex: number; toIndex: number}>(
+        (record, {fromIndex, toIndex}) => moveCall(record, fromIndex, toIndex),
+      ),
+      deleteCall: defineEdit<string>(deleteCall),
+    },
+  });

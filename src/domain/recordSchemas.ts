@@ -1,0 +1,129 @@
+import Joi from 'joi';
+import {INTEGER_SCHEMAS, TEXT_SCHEMAS} from './fieldSchemas';
+import {MAX_CALL_COUNT, MAX_STONES_PER_COLOR} from './limits';
+import {EPSILON_METERS, MAX_STONE_X, MAX_STONE_Y, MIN_STONE_Y} from './sheet';
+import {countStones} from './stones';
+import {
+  HAMMERS,
+  SCHEMA_VERSION,
+  STONE_COLORS,
+  TURNS,
+  WEIGHTS,
+  type Call,
+  type Settings,
+  type Situation,
+  type SituationRecord,
+  type Stone,
+} from './types';
+
+// Ids become filenames, so the pattern admits no path character or uppercase.
+export const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+
+const STRICT_OPTIONS: Joi.ValidationOptions = {
+  convert: false,
+  presence: 'required',
+};
+
+// Joi's isoDate accepts February 30, and offsets that do not sort as strings.
+const validateTimestamp: Joi.CustomValidator<string> = (timestamp, helpers) =>
+  new Date(timestamp).toJSON() === timestamp
+    ? timestamp
+    : helpers.error('string.isoDate');
+
+const validateRecordInvariants: Joi.CustomValidator<SituationRecord> = (
+  record,
+  helpers,
+) => {
+  const {situation, stones, calls} = record;
+  const children = [...stones, ...calls];
+  const isConsistent =
+    new Set(children.map(child => child.id)).size === children.length &&
+    children.every(child => child.situationId === situation.id) &&
+    STONE_COLORS.every(
+      color => countStones(stones, color) <= MAX_STONES_PER_COLOR,
+    ) &&
+    calls.every((call, index) => call.order === index) &&
+    calls.every(call => (call.targetX === null) === (call.targetY === null));
+  return isConsistent ? record : helpers.error('any.invalid');
+};
+
+const idSchema = Joi.string().pattern(UUID_PATTERN);
+const timestampSchema = Joi.string().custom(validateTimestamp);
+const colorSchema = Joi.valid(...STONE_COLORS);
+const xSchema = Joi.number()
+  .min(-MAX_STONE_X - EPSILON_METERS)
+  .max(MAX_STONE_X + EPSILON_METERS);
+const ySchema = Joi.number()
+  .min(MIN_STONE_Y - EPSILON_METERS)
+  .max(MAX_STONE_Y + EPSILON_METERS);
+
+const situationSchema = Joi.object<Situation>({
+  id: idSchema,
+  title: TEXT_SCHEMAS.title,
+  objective: TEXT_SCHEMAS.objective,
+  opponent: TEXT_SCHEMAS.opponent,
+  endNumber: INTEGER_SCHEMAS.endNumber,
+  ownScore: INTEGER_SCHEMAS.ownScore,
+  oppScore: INTEGER_SCHEMAS.oppScore,
+  ownColor: colorSchema,
+  hammer: Joi.valid(...HAMMERS),
+  iceNote: TEXT_SCHEMAS.iceNote,
+  duplicatedFromId: idSchema.allow(null),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+  schemaVersion: Joi.valid(SCHEMA_VERSION),
+});
+
+const stoneSchema = Joi.object<Stone>({
+  id: idSchema,
+  situationId: Joi.string(),
+  color: colorSchema,
+  x: xSchema,
+  y: ySchema,
+  candidate: Joi.boolean(),
+});
+
+const callSchema = Joi.object<Call>({
+  id: idSchema,
+  situationId: Joi.string(),
+  order: Joi.number(),
+  thrower: colorSchema,
+  turn: Joi.valid(...TURNS),
+  weight: Joi.valid(...WEIGHTS),
+  purpose: TEXT_SCHEMAS.purpose,
+  missToAvoid: TEXT_SCHEMAS.missToAvoid,
+  targetX: xSchema.allow(null),
+  targetY: ySchema.allow(null),
+});
+
+const recordSchema = Joi.object<SituationRecord>({
+  situation: situationSchema,
+  stones: Joi.array().items(stoneSchema.optional()),
+  calls: Joi.array().max(MAX_CALL_COUNT).items(callSchema.optional()),
+}).custom(validateRecordInvariants);
+
+const settingsSchema = Joi.object<Settings>({
+  noticeAcknowledged: Joi.boolean(),
+  lastOpenedSituationId: idSchema.allow(null),
+});
+
+/** Returns null when `data` is not a valid record. */
+export function validateRecord(data: unknown): SituationRecord | null {
+  const result = recordSchema.validate(data, STRICT_OPTIONS);
+  return result.error ? null : result.value;
+}
+
+/** Returns null when `data` is not a valid settings object. */
+export function validateSettings(data: unknown): Settings | null {
+  const result = settingsSchema.validate(data, {
+    ...STRICT_OPTIONS,
+    stripUnknown: true,
+  });
+  return result.error ? null : result.value;
+}
+
+export function hasNewerSchemaVersion(data: unknown): boolean {
+  const record = data as {situation?: {schemaVersion?: unknown}} | null;
+  const schemaVersion = record?.situation?.schemaVersion;
+  return typeof schemaVersion === 'number' && schemaVersion > SCHEMA_VERSION;
+}

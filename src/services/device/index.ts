@@ -1,0 +1,14 @@
+import type {Services} from '../types';
+import {deviceBackButton} from './backButton';
+import {createDeviceFileSystem} from './fileSystem';
+import {deviceImageCapture} from './imageCapture';
+import {createDeviceSharing} from './sharing';
+
+export function createDeviceServices(): Services {
+  return {
+    fileSystem: createDeviceFileSystem(),
+    imageCapture: deviceImageCapture,
+    sharing: createDeviceSharing(),
+    backButton: deviceBackButton,
+  };
+}
