@@ -1,9 +1,14 @@
-/**
- * @format
- */
-
+// uuid requires crypto.getRandomValues, so this import must be first.
+import 'react-native-get-random-values';
 import {AppRegistry} from 'react-native';
-import App from './App';
+import {createDeviceServices} from 'services/device';
+import {App} from './App';
 import {name as appName} from './app.json';
 
-AppRegistry.registerComponent(appName, () => App);
+const services = createDeviceServices();
+
+function DeviceApp() {
+  return <App services={services} />;
+}
+
+AppRegistry.registerComponent(appName, () => DeviceApp);

@@ -1,0 +1,24 @@
+import type {BackButton} from 'services/types';
+
+let listeners: (() => void)[] = [];
+
+// Capturing, because react-native-web stops key events at a text input.
+addEventListener(
+  'keydown',
+  event => {
+    if (event.key === 'Escape') {
+      listeners.at(-1)?.();
+    }
+  },
+  {capture: true},
+);
+
+/** The Escape key stands in for Android's back button. */
+export const browserBackButton: BackButton = {
+  addListener(onPress) {
+    listeners.push(onPress);
+    return () => {
+      listeners = listeners.filter(listener => listener !== onPress);
+    };
+  },
+};

@@ -1,0 +1,19 @@
+import type {ReactElement} from 'react';
+import type {CountResult} from 'domain/count';
+import {formatShortCount} from 'formatters/count';
+import {Badge} from './index';
+
+export const ZERO_COUNT_ICONS = {
+  measure: 'ruler',
+  none: 'circle-off-outline',
+} as const;
+
+export function CountBadge({count}: {count: CountResult}): ReactElement {
+  const {scoringColor} = count;
+  const label = formatShortCount(count);
+  return scoringColor === 'measure' || scoringColor === 'none' ? (
+    <Badge label={label} icon={ZERO_COUNT_ICONS[scoringColor]} />
+  ) : (
+    <Badge label={label} stoneColor={scoringColor} />
+  );
+}

@@ -1,0 +1,25 @@
+import {
+  MaterialDesignIcons,
+  type MaterialDesignIconsIconName,
+} from '@react-native-vector-icons/material-design-icons/static';
+import type {ReactElement} from 'react';
+import {colors, type ColorName} from 'theme';
+
+export type IconName = MaterialDesignIconsIconName;
+
+interface Props {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+export function Icon({name, size = 22, color = 'text'}: Props): ReactElement {
+  return (
+    <MaterialDesignIcons
+      aria-hidden
+      name={name}
+      size={size}
+      color={colors[color]}
+    />
+  );
+}

@@ -1,0 +1,13 @@
+import {StyleSheet} from 'react-native';
+import {colors, layouts, radii} from 'theme';
+
+export default StyleSheet.create({
+  frame: {
+    backgroundColor: colors.card,
+    borderRadius: radii.lg,
+    overflow: 'hidden',
+  },
+  // Absolute, so that the drawing does not influence the size it was made for.
+  content: layouts.cover,
+  thumbnail: {borderRadius: radii.md, overflow: 'hidden'},
+});

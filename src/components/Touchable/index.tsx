@@ -1,0 +1,33 @@
+import type {ReactElement} from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import styles from './styles';
+
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Gives every control its minimum size and its pressed and disabled states. */
+export function Touchable({
+  style,
+  disabled,
+  ...pressableProps
+}: TouchableProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      style={({pressed}) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
+      {...pressableProps}
+    />
+  );
+}

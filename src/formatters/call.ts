@@ -1,0 +1,37 @@
+import type {Call, CallDetails} from 'domain/types';
+import {getText} from 'i18n';
+import {joinParts} from './text';
+
+/** Example: "In-turn draw". */
+export function formatCallName({
+  turn,
+  weight,
+}: Pick<CallDetails, 'turn' | 'weight'>): string {
+  return getText(`call.name.${turn}`, {
+    weight: getText(`call.weightInName.${weight}`),
+  });
+}
+
+export function formatCallWithThrower(
+  call: Pick<CallDetails, 'thrower' | 'turn' | 'weight'>,
+): string {
+  return `${getText(`color.${call.thrower}`)} · ${formatCallName(call)}`;
+}
+
+export function formatMissToAvoid(call: CallDetails): string | null {
+  const miss = call.missToAvoid.trim();
+  return miss === '' ? null : getText('call.avoidMiss', {miss});
+}
+
+/** The spoken label of a call. */
+export function formatCallLabel(call: Call): string {
+  return joinParts(
+    [
+      getText('call.number', {number: call.order + 1}),
+      formatCallWithThrower(call),
+      call.purpose,
+      formatMissToAvoid(call),
+    ],
+    ', ',
+  );
+}

@@ -1,0 +1,23 @@
+import type {CountResult} from 'domain/count';
+import {getText} from 'i18n';
+
+type Score = Pick<CountResult, 'scoringColor' | 'count'>;
+
+export function formatCount({scoringColor, count}: Score): string {
+  return getText(`count.${scoringColor}`, {points: count});
+}
+
+export function formatShortCount(score: Score): string {
+  const {scoringColor} = score;
+  return scoringColor === 'measure' || scoringColor === 'none'
+    ? getText(`count.short.${scoringColor}`)
+    : formatCount(score);
+}
+
+export function formatLaterMeasure({
+  measuredPoint,
+}: CountResult): string | null {
+  return measuredPoint === null
+    ? null
+    : getText('count.laterMeasure', {point: measuredPoint});
+}

@@ -1,0 +1,20 @@
+export default {
+  title: 'End Brief',
+  score: 'Score',
+  us: 'Us',
+  them: 'Them',
+  callSheet: 'Call sheet',
+  noIceNote: 'No ice note',
+  share: 'Share',
+  shareTextOnly: 'Share text only',
+  preparingImage: 'Preparing image…',
+  imageUnavailable: 'Image unavailable, text shared',
+  shareFailed: 'Could not open the share sheet. Try again.',
+  text: {
+    objective: 'Objective: %{objective}',
+    count: 'Count: %{result}',
+    nextRock: 'Next rock: %{call}',
+    callSheet: 'Call sheet:',
+    iceNote: 'Ice note: %{note}',
+  },
+};

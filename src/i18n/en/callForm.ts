@@ -1,0 +1,10 @@
+export default {
+  thrower: 'Thrower',
+  turn: 'Turn',
+  weight: 'Weight',
+  target: 'Target (optional)',
+  clearTarget: 'Remove target',
+  expand: 'Show up to the hog line',
+  collapse: 'Show the house',
+  save: 'Save call',
+};

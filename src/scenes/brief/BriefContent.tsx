@@ -1,0 +1,72 @@
+import type {ReactElement, Ref} from 'react';
+import {View} from 'react-native';
+import {CallSummary} from 'components/CallSummary';
+import {Card} from 'components/Card';
+import {CountHeadline} from 'components/CountHeadline';
+import {Logo} from 'components/Logo';
+import {Section} from 'components/Section';
+import {SituationDiagram} from 'components/SheetDiagram/SituationDiagram';
+import {Text} from 'components/Text';
+import {calculateCount} from 'domain/count';
+import type {SituationRecord} from 'domain/types';
+import {formatOpponent} from 'formatters/situation';
+import {joinParts} from 'formatters/text';
+import {getText} from 'i18n';
+import {CallSheet} from './CallSheet';
+import {Scoreboard} from './Scoreboard';
+import styles from './styles';
+
+interface Props {
+  ref: Ref<View>;
+  record: SituationRecord;
+}
+
+/** Also the shared image: a capture needs an opaque view that is not collapsed. */
+export function BriefContent({ref, record}: Props): ReactElement {
+  const {situation, stones, calls} = record;
+  const subtitle = joinParts([formatOpponent(situation), situation.objective]);
+  const iceNote = situation.iceNote.trim();
+  return (
+    <View ref={ref} collapsable={false} style={styles.content}>
+      <View style={styles.inset}>
+        <Text role="heading" variant="title">
+          {situation.title}
+        </Text>
+        {subtitle !== '' && <Text color="muted">{subtitle}</Text>}
+      </View>
+      <Scoreboard situation={situation} />
+
+      <Card style={styles.houseCard}>
+        <View style={styles.countRow}>
+          <CountHeadline count={calculateCount(stones)} />
+        </View>
+        <SituationDiagram record={record} style={styles.diagram} />
+      </Card>
+
+      <Card isFeatured>
+        <Text variant="overline" color="highlight">
+          {getText('call.nextRock')}
+        </Text>
+        {calls.length > 0 ? (
+          <CallSummary call={calls[0]} />
+        ) : (
+          <Text color="muted">{getText('call.none')}</Text>
+        )}
+      </Card>
+      {calls.length > 0 && <CallSheet calls={calls} />}
+
+      <Section title={getText('fields.iceNote')}>
+        <Text color={iceNote === '' ? 'muted' : 'text'} style={styles.inset}>
+          {iceNote === '' ? getText('brief.noIceNote') : iceNote}
+        </Text>
+      </Section>
+
+      <View style={styles.signature}>
+        <Logo size={18} />
+        <Text variant="label" color="muted">
+          {getText('app.name')}
+        </Text>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,39 @@
+import {StyleSheet} from 'react-native';
+import {colors, layouts, spacing} from 'theme';
+
+export default StyleSheet.create({
+  content: {
+    gap: spacing.sm,
+    padding: spacing.md,
+    paddingTop: spacing.sm,
+    backgroundColor: colors.background,
+  },
+  inset: {paddingHorizontal: 2},
+
+  tiles: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  tile: {...layouts.centered, flexGrow: 1, gap: 0, padding: spacing.sm},
+  scoreTile: {flexDirection: 'row', gap: spacing.sm},
+  team: {alignItems: 'center'},
+  hammer: {...layouts.row, gap: 6},
+
+  houseCard: {gap: 0, padding: 0, overflow: 'hidden'},
+  countRow: {
+    ...layouts.wrappingRow,
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+  },
+  diagram: {width: '100%', aspectRatio: 1.08, borderRadius: 0},
+
+  callRow: {flexDirection: 'row', gap: spacing.sm},
+  callNumber: {flexShrink: 0, minWidth: 20, textAlign: 'center'},
+  callTexts: {flex: 1},
+
+  signature: {
+    ...layouts.row,
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingTop: spacing.sm,
+  },
+});

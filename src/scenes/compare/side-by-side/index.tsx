@@ -1,0 +1,80 @@
+import type {ReactElement, ReactNode} from 'react';
+import {View} from 'react-native';
+import {CountBadge} from 'components/Badge/CountBadge';
+import {Button} from 'components/Button';
+import {CallSummary} from 'components/CallSummary';
+import {Card} from 'components/Card';
+import {Footer} from 'components/Footer';
+import {ScrollArea} from 'components/ScrollArea';
+import {SituationDiagram} from 'components/SheetDiagram/SituationDiagram';
+import {Text} from 'components/Text';
+import type {SituationRecord} from 'domain/types';
+import {getText} from 'i18n';
+import styles from './styles';
+import {useSideBySideViewModel, type Side} from './useSideBySideViewModel';
+
+interface Props {
+  records: SituationRecord[];
+  onOpen: (record: SituationRecord) => void;
+}
+
+export function SideBySide({records, onOpen}: Props): ReactElement {
+  const viewModel = useSideBySideViewModel(records);
+
+  // One row for each part keeps the two sides aligned when their texts differ in length.
+  const renderRow = (renderCell: (side: Side) => ReactNode): ReactElement => (
+    <View style={styles.row}>
+      {viewModel.sides.map(side => (
+        <View key={side.record.situation.id} style={styles.cell}>
+          {renderCell(side)}
+        </View>
+      ))}
+    </View>
+  );
+
+  return (
+    <>
+      <ScrollArea>
+        {renderRow(({record, count}) => (
+          <View accessible style={styles.heading}>
+            <Text variant="heading">{record.situation.title}</Text>
+            <CountBadge count={count} />
+          </View>
+        ))}
+        {renderRow(({record, differingStoneIds}) => (
+          <SituationDiagram
+            record={record}
+            region={viewModel.region}
+            highlightedStoneIds={differingStoneIds}
+          />
+        ))}
+        <Text variant="caption" color="muted" isCentered>
+          {viewModel.differenceText}
+        </Text>
+        {renderRow(({record}) => (
+          <Card style={styles.callCard}>
+            <Text variant="overline" color="highlight">
+              {getText('call.nextRock')}
+            </Text>
+            {record.calls.length > 0 ? (
+              <CallSummary isCompact call={record.calls[0]} />
+            ) : (
+              <Text color="muted">{getText('call.none')}</Text>
+            )}
+          </Card>
+        ))}
+      </ScrollArea>
+      <Footer>
+        {renderRow(({record}) => (
+          <Button
+            label={getText('compare.open')}
+            aria-label={getText('compare.openTitle', {
+              title: record.situation.title,
+            })}
+            onPress={() => onOpen(record)}
+          />
+        ))}
+      </Footer>
+    </>
+  );
+}

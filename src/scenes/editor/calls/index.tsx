@@ -1,0 +1,64 @@
+import type {ReactElement} from 'react';
+import ReorderableList from 'react-native-reorderable-list';
+import {ActionMenu} from 'components/ActionMenu';
+import {Button} from 'components/Button';
+import {EmptyState} from 'components/EmptyState';
+import {Footer} from 'components/Footer';
+import {Note} from 'components/Note';
+import {ScrollArea} from 'components/ScrollArea';
+import {MAX_CALL_COUNT} from 'domain/limits';
+import type {SituationRecord} from 'domain/types';
+import {formatCallName} from 'formatters/call';
+import {getText} from 'i18n';
+import {CallItem} from './CallItem';
+import styles from './styles';
+import {useCallsViewModel} from './useCallsViewModel';
+
+export function CallsTab({record}: {record: SituationRecord}): ReactElement {
+  const viewModel = useCallsViewModel(record);
+  const {menuCall} = viewModel;
+  return (
+    <>
+      {record.calls.length === 0 ? (
+        <ScrollArea>
+          <EmptyState
+            illustration="bullseye-arrow"
+            title={getText('call.none')}
+            message={getText('calls.emptyMessage')}
+          />
+        </ScrollArea>
+      ) : (
+        <ReorderableList
+          data={record.calls}
+          keyExtractor={call => call.id}
+          renderItem={({item}) => (
+            <CallItem record={record} call={item} viewModel={viewModel} />
+          )}
+          indicatorStyle="white"
+          style={styles.list}
+          contentContainerStyle={styles.listContent}
+          onReorder={({from, to}) => viewModel.moveCall(from, to)}
+        />
+      )}
+      <Footer>
+        {!viewModel.canAddCall && (
+          <Note text={getText('call.limitReached', {max: MAX_CALL_COUNT})} />
+        )}
+        <Button
+          variant="primary"
+          icon="plus"
+          label={getText('call.add')}
+          disabled={!viewModel.canAddCall}
+          onPress={viewModel.addCall}
+        />
+      </Footer>
+      {menuCall && (
+        <ActionMenu
+          title={`${menuCall.order + 1} · ${formatCallName(menuCall)}`}
+          items={viewModel.createMenuItems(menuCall)}
+          onClose={viewModel.closeMenu}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import {StyleSheet} from 'react-native';
+import {layouts, radii, spacing, surfaces} from 'theme';
+
+export default StyleSheet.create({
+  list: {flex: 1},
+  listContent: {paddingHorizontal: spacing.md},
+  texts: {flex: 1},
+  dragHandle: layouts.centered,
+
+  // Items have margins, because the list computes drag offsets without gaps.
+  card: {gap: 0, marginBottom: spacing.sm, paddingTop: spacing.xs},
+  cardHeader: {...layouts.row, marginRight: -spacing.md},
+  cardBody: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    gap: spacing.md,
+  },
+  cardSummary: {flexGrow: 1, flexBasis: 140},
+  cardDiagram: {width: '38%', maxWidth: 160, borderRadius: radii.md},
+
+  row: {
+    ...surfaces.card,
+    ...layouts.row,
+    marginBottom: spacing.sm,
+    paddingRight: spacing.xs,
+  },
+  rowBody: {
+    ...layouts.row,
+    flex: 1,
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
+    paddingLeft: spacing.sm,
+  },
+  rowNumber: {flexShrink: 0, minWidth: 20, textAlign: 'center'},
+});

@@ -1,0 +1,75 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import type {MenuItem} from 'components/ActionMenu';
+import {useAppDispatch} from 'data/redux/hooks';
+import {situationActions} from 'data/redux/situations';
+import {canAddCall} from 'domain/calls';
+import type {Call, SituationRecord} from 'domain/types';
+import {getText} from 'i18n';
+import type {Navigation} from '../../routes';
+
+export interface CallsViewModel {
+  canAddCall: boolean;
+  menuCall: Call | null;
+  addCall: () => void;
+  editCall: (call: Call) => void;
+  moveCall: (fromIndex: number, toIndex: number) => void;
+  createMenuItems: (call: Call) => MenuItem[];
+  openMenu: (call: Call) => void;
+  closeMenu: () => void;
+}
+
+export function useCallsViewModel(record: SituationRecord): CallsViewModel {
+  const situationId = record.situation.id;
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation<Navigation>();
+  const [menuCall, setMenuCall] = useState<Call | null>(null);
+
+  function editCall(call: Call): void {
+    navigation.navigate('CallForm', {situationId, callId: call.id});
+  }
+
+  function moveCall(fromIndex: number, toIndex: number): void {
+    dispatch(situationActions.moveCall(situationId, {fromIndex, toIndex}));
+  }
+
+  function createMenuItems(call: Call): MenuItem[] {
+    return [
+      {
+        icon: 'pencil-outline',
+        label: getText('call.edit'),
+        onPress: () => editCall(call),
+      },
+      {
+        icon: 'arrow-up',
+        label: getText('calls.moveEarlier'),
+        isDisabled: call.order === 0,
+        onPress: () => moveCall(call.order, call.order - 1),
+      },
+      {
+        icon: 'arrow-down',
+        label: getText('calls.moveLater'),
+        isDisabled: call.order === record.calls.length - 1,
+        onPress: () => moveCall(call.order, call.order + 1),
+      },
+      {
+        icon: 'trash-can-outline',
+        label: getText('common.delete'),
+        isDestructive: true,
+        onPress: () =>
+          dispatch(situationActions.deleteCall(situationId, call.id)),
+      },
+    ];
+  }
+
+  return {
+    canAddCall: canAddCall(record),
+    menuCall,
+    addCall: () => navigation.navigate('CallForm', {situationId}),
+    editCall,
+    moveCall,
+    createMenuItems,
+    openMenu: setMenuCall,
+    closeMenu: () => setMenuCall(null),
+  };
+}

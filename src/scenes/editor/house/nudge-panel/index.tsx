@@ -1,0 +1,83 @@
+import {useState, type ReactElement} from 'react';
+import {View} from 'react-native';
+import {Card} from 'components/Card';
+import {IconButton} from 'components/IconButton';
+import {NudgePad, nudgePosition} from 'components/NudgePad';
+import {SegmentedControl} from 'components/SegmentedControl';
+import {StoneGlyph} from 'components/Stone/StoneGlyph';
+import {Text} from 'components/Text';
+import type {Stone} from 'domain/types';
+import {formatButtonDistance} from 'formatters/stone';
+import {getText} from 'i18n';
+import type {StoneActions} from '../useStoneActions';
+import {CoordinateField} from './CoordinateField';
+import styles from './styles';
+
+export const FINE_STEP_METERS = 0.05;
+const COARSE_STEP_METERS = 0.2;
+
+interface Props {
+  stone: Stone;
+  actions: StoneActions;
+}
+
+export function NudgePanel({stone, actions}: Props): ReactElement {
+  const [stepMeters, setStepMeters] = useState<number>(FINE_STEP_METERS);
+  return (
+    <Card style={styles.panel}>
+      <View style={styles.header}>
+        <View accessible aria-live="polite" style={styles.description}>
+          <StoneGlyph color={stone.color} size={26} />
+          <View style={styles.texts}>
+            <Text variant="strong">{getText(`stone.${stone.color}`)}</Text>
+            <Text variant="caption" color="muted">
+              {formatButtonDistance(stone)}
+            </Text>
+          </View>
+        </View>
+        {actions.createMenuItems(stone).map(({icon, label, onPress}, index) => (
+          <IconButton key={index} icon={icon} label={label} onPress={onPress} />
+        ))}
+        <IconButton
+          icon="close"
+          label={getText('common.close')}
+          onPress={() => actions.selectStone(null)}
+        />
+      </View>
+
+      <View style={styles.row}>
+        <NudgePad
+          onNudge={direction =>
+            actions.moveStone(
+              stone.id,
+              nudgePosition(stone, direction, stepMeters),
+            )
+          }
+        />
+        <SegmentedControl
+          label={getText('nudge.step')}
+          segments={[FINE_STEP_METERS, COARSE_STEP_METERS].map(value => ({
+            value,
+            label: getText('units.centimeters', {value: 100 * value}),
+          }))}
+          value={stepMeters}
+          style={styles.stepControl}
+          onChange={setStepMeters}
+        />
+      </View>
+
+      <View style={styles.row}>
+        <CoordinateField
+          label={getText('house.offCenter')}
+          value={stone.x}
+          onSubmit={x => actions.moveStone(stone.id, {x, y: stone.y})}
+        />
+        <CoordinateField
+          label={getText('house.fromTee')}
+          value={stone.y}
+          onSubmit={y => actions.moveStone(stone.id, {x: stone.x, y})}
+        />
+      </View>
+    </Card>
+  );
+}

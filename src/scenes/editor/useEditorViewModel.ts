@@ -1,0 +1,95 @@
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
+import {Keyboard} from 'react-native';
+import type {MenuItem} from 'components/ActionMenu';
+import {useToast} from 'components/Toast';
+import {useAppDispatch} from 'data/redux/hooks';
+import {settingsActions} from 'data/redux/settings';
+import {situationActions} from 'data/redux/situations';
+import type {SituationRecord} from 'domain/types';
+import {getText} from 'i18n';
+import {useScreenLayout} from 'theme';
+import type {Navigation} from '../routes';
+
+const TABS = ['house', 'calls', 'details'] as const;
+type Tab = (typeof TABS)[number];
+type EditorOverlay = 'menu' | 'deleteConfirmation';
+
+interface EditorViewModel {
+  isSplit: boolean;
+  tabs: readonly Tab[];
+  activeTab: Tab;
+  overlay: EditorOverlay | null;
+  menuItems: MenuItem[];
+  selectTab: (tab: Tab) => void;
+  openBrief: () => void;
+  openMenu: () => void;
+  closeOverlay: () => void;
+  deleteSituation: () => void;
+  goBack: () => void;
+}
+
+export function useEditorViewModel(record: SituationRecord): EditorViewModel {
+  const situationId = record.situation.id;
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation<Navigation>();
+  const showToast = useToast();
+  const {isSplit} = useScreenLayout();
+  const [selectedTab, setSelectedTab] = useState<Tab>('house');
+  const [overlay, setOverlay] = useState<EditorOverlay | null>(null);
+  // In the split layout the house has its own panel.
+  const tabs: readonly Tab[] = isSplit ? TABS.slice(1) : TABS;
+
+  useEffect(() => {
+    dispatch(
+      settingsActions.updateSettings({lastOpenedSituationId: situationId}),
+    );
+  }, [dispatch, situationId]);
+
+  function openDuplicate(): void {
+    const {payload: duplicate} = dispatch(
+      situationActions.duplicateSituation(record),
+    );
+    navigation.popTo('Editor', {situationId: duplicate.situation.id});
+    showToast(getText('editor.editingCopy'), 'success');
+  }
+
+  const menuItems: MenuItem[] = [
+    {
+      icon: 'compare-horizontal',
+      label: getText('editor.compare'),
+      onPress: () => navigation.navigate('Compare', {situationId}),
+    },
+    {
+      icon: 'content-copy',
+      label: getText('common.duplicate'),
+      onPress: openDuplicate,
+    },
+    {
+      icon: 'trash-can-outline',
+      label: getText('common.delete'),
+      isDestructive: true,
+      onPress: () => setOverlay('deleteConfirmation'),
+    },
+  ];
+
+  return {
+    isSplit,
+    tabs,
+    activeTab: tabs.includes(selectedTab) ? selectedTab : tabs[0],
+    overlay,
+    menuItems,
+    selectTab: tab => {
+      Keyboard.dismiss();
+      setSelectedTab(tab);
+    },
+    openBrief: () => navigation.navigate('Brief', {situationId}),
+    openMenu: () => setOverlay('menu'),
+    closeOverlay: () => setOverlay(null),
+    deleteSituation: () => {
+      navigation.popToTop();
+      dispatch(situationActions.deleteSituation(situationId));
+    },
+    goBack: () => navigation.goBack(),
+  };
+}

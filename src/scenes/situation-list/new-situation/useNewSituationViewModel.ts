@@ -1,0 +1,46 @@
+import {useState} from 'react';
+import {useAppSelector} from 'data/redux/hooks';
+import {selectLastOpenedRecord} from 'data/redux/selectors';
+import {validateText, type TextFieldError} from 'domain/fieldSchemas';
+import type {NewSituationFields} from 'domain/situation';
+import {formatDateAndTime} from 'formatters/date';
+import {getText} from 'i18n';
+
+interface NewSituationViewModel {
+  fields: NewSituationFields;
+  titleError: TextFieldError | null;
+  opponentError: TextFieldError | null;
+  updateFields: (changes: Partial<NewSituationFields>) => void;
+  submitForm: () => void;
+}
+
+export function useNewSituationViewModel(
+  onCreate: (fields: NewSituationFields) => void,
+): NewSituationViewModel {
+  const lastSituation = useAppSelector(selectLastOpenedRecord)?.situation;
+  const [fields, setFields] = useState<NewSituationFields>(() => ({
+    title: getText('situationList.defaultTitle', {
+      date: formatDateAndTime(Date.now()),
+    }),
+    opponent: lastSituation?.opponent ?? '',
+    ownColor: lastSituation?.ownColor ?? 'red',
+  }));
+  const titleError = validateText('title', fields.title);
+  const opponentError = validateText('opponent', fields.opponent);
+
+  return {
+    fields,
+    titleError,
+    opponentError,
+    updateFields: changes => setFields(current => ({...current, ...changes})),
+    submitForm: () => {
+      if (!titleError && !opponentError) {
+        onCreate({
+          ...fields,
+          title: fields.title.trim(),
+          opponent: fields.opponent.trim(),
+        });
+      }
+    },
+  };
+}

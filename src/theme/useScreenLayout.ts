@@ -1,0 +1,21 @@
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
+
+const MEDIUM_MIN_WIDTH = 600;
+const EXPANDED_MIN_WIDTH = 960;
+const TALL_MIN_HEIGHT = 700;
+
+interface ScreenLayout {
+  /** True on small phones, and on phones in landscape. */
+  isShort: boolean;
+  /** True when two panels fit side by side. */
+  isSplit: boolean;
+}
+
+export function useScreenLayout(): ScreenLayout {
+  const {width, height} = useSafeAreaFrame();
+  const isLandscape = width > height;
+  return {
+    isShort: height < TALL_MIN_HEIGHT,
+    isSplit: width >= (isLandscape ? MEDIUM_MIN_WIDTH : EXPANDED_MIN_WIDTH),
+  };
+}
