@@ -1,0 +1,63 @@
+import {screen} from '@testing-library/react-native';
+import {
+  enterText,
+  pressButton,
+  pressControl,
+  readSavedRecords,
+  renderEditor,
+} from '../support/app';
+import type {RecordOptions} from '../support/records';
+
+async function renderNewCallForm(options: RecordOptions = {}) {
+  const services = await renderEditor(options, 'Calls');
+  await pressButton('Add call');
+  return services;
+}
+
+test('saves every field of a new call', async () => {
+  const {fileSystem} = await renderNewCallForm();
+
+  await pressControl('radio', 'Yellow');
+  await pressControl('radio', 'Out');
+  await pressControl('radio', 'Peel');
+  enterText('Purpose', 'Open the center');
+  enterText('Miss to avoid', 'Nose');
+  await pressButton('Save call');
+
+  const [{calls}] = await readSavedRecords(fileSystem);
+  expect(calls).toMatchObject([
+    {
+      thrower: 'yellow',
+      turn: 'out',
+      weight: 'peel',
+      purpose: 'Open the center',
+      missToAvoid: 'Nose',
+    },
+  ]);
+});
+
+test('rejects a blank purpose', async () => {
+  await renderNewCallForm();
+
+  enterText('Purpose', '  ');
+  await pressButton('Save call');
+
+  expect(screen.getByText('Enter a purpose')).toBeOnTheScreen();
+});
+
+test('defaults the thrower to the opposite of the previous call', async () => {
+  await renderNewCallForm({calls: [{thrower: 'red'}]});
+
+  expect(screen.getByRole('radio', {name: 'Yellow'})).toBeChecked();
+});
+
+test('editing a call keeps its index', async () => {
+  const {fileSystem} = await renderEditor({calls: [{}, {}]}, 'Calls');
+
+  await pressButton(/^Call 1/);
+  enterText('Purpose', 'Edited');
+  await pressButton('Save call');
+
+  const [{calls}] = await readSavedRecords(fileSystem);
+  expect(calls.map(call => call.purpose)).toEqual(['Edited', 'Purpose 2']);
+});

@@ -1,0 +1,85 @@
+import {screen} from '@testing-library/react-native';
+import type {SituationRecord} from 'domain/types';
+import {pressButton, renderApp, selectMenuItem} from '../support/app';
+import {buildRecord} from '../support/records';
+
+const source = buildRecord({
+  title: 'Plan A',
+  stones: [
+    ['red', 0, 0],
+    ['yellow', 1, 0],
+  ],
+});
+const duplicate = buildRecord({
+  title: 'Plan B',
+  duplicatedFromId: source.situation.id,
+  stones: [
+    ['red', 0, 0],
+    ['yellow', 1, 1],
+  ],
+});
+const unrelatedRecord = buildRecord({
+  title: 'Plan C',
+  updatedAt: '2026-02-01T00:00:00.000Z',
+});
+
+async function renderCompare(
+  record: SituationRecord,
+  otherRecords: SituationRecord[],
+) {
+  await renderApp([record, ...otherRecords]);
+  await pressButton(record.situation.title);
+  await selectMenuItem('Compare with…');
+}
+
+function listTitles() {
+  return screen.getAllByText(/^Plan /).map(element => element.props.children);
+}
+
+test('opens a duplicate beside its source', async () => {
+  await renderCompare(duplicate, [source, unrelatedRecord]);
+
+  expect(listTitles()).toEqual(['Plan A', 'Plan B']);
+});
+
+test('counts a moved stone as one difference', async () => {
+  await renderCompare(duplicate, [source]);
+
+  expect(screen.getByText('1 stone differs')).toBeOnTheScreen();
+});
+
+test('the picker of a linked situation lists only related ones', async () => {
+  await renderCompare(source, [duplicate, unrelatedRecord]);
+
+  expect(listTitles()).toEqual(['Plan B']);
+});
+
+test('"Show all situations" appends the unrelated ones', async () => {
+  await renderCompare(source, [duplicate, unrelatedRecord]);
+
+  await pressButton('Show all situations');
+
+  expect(listTitles()).toEqual(['Plan B', 'Plan C']);
+});
+
+test('the picker lists all situations when the source was deleted', async () => {
+  await renderCompare(duplicate, [unrelatedRecord]);
+
+  expect(listTitles()).toEqual(['Plan C']);
+});
+
+test('Open shows that side in the editor', async () => {
+  await renderCompare(duplicate, [source]);
+
+  await pressButton('Open Plan A');
+
+  expect(screen.getByRole('heading', {name: 'Plan A'})).toBeOnTheScreen();
+});
+
+test('offers Duplicate when there is nothing to compare', async () => {
+  await renderCompare(source, []);
+
+  await pressButton('Duplicate');
+
+  expect(screen.getByRole('heading', {name: 'Plan A (alt)'})).toBeOnTheScreen();
+});

@@ -1,0 +1,20 @@
+const resolveWithReanimated = require('react-native-reanimated/jest/resolver');
+
+// Selects the same builds as Metro.
+function selectPackageEntry(manifest) {
+  if (manifest.name === 'joi') {
+    return {...manifest, main: manifest.browser};
+  }
+  const isGestureHandler =
+    manifest.name === 'react-native-gesture-handler' ||
+    manifest.main?.includes('ReanimatedSwipeable');
+  return isGestureHandler
+    ? {...manifest, main: manifest['react-native']}
+    : manifest;
+}
+
+module.exports = (request, options) =>
+  resolveWithReanimated(request, {
+    ...options,
+    packageFilter: selectPackageEntry,
+  });
