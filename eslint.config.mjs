@@ -10,7 +10,14 @@ const SCENE_NAMES = readdirSync('src/scenes', {withFileTypes: true})
   .filter(entry => entry.isDirectory())
   .map(entry => entry.name);
 
+const OFFLINE_MESSAGE = 'The app has no network access; see docs/privacy.md.';
+
 const APP_IMPORT_PATTERNS = [
+  {
+    regex: 'react-native-fs$',
+    importNames: ['downloadFile', 'uploadFiles'],
+    message: OFFLINE_MESSAGE,
+  },
   {
     regex: '(^|/)(dev|test|e2e|bench)/',
     message: 'The app must not import development code.',
@@ -25,7 +32,8 @@ const APP_IMPORT_PATTERNS = [
   },
 ];
 
-const UI_LIBRARIES = 'react|react-native.*|@react-native.*';
+const NETWORK_APIS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
+const UI_LIBRARIES = 'react|react-native.*|@react-native.*|@react-navigation';
 
 /** Restricts `src/<directory>` to relative imports and those that match `allowedPattern`. */
 function defineLayer(directory, allowedPattern, extraPatterns = []) {
@@ -98,6 +106,14 @@ export default defineConfig(
       '@typescript-eslint/no-restricted-imports': [
         'error',
         {patterns: APP_IMPORT_PATTERNS},
+      ],
+      'no-restricted-globals': [
+        'error',
+        ...NETWORK_APIS.map(name => ({name, message: OFFLINE_MESSAGE})),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...NETWORK_APIS.map(property => ({property, message: OFFLINE_MESSAGE})),
       ],
     },
   },
