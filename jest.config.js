@@ -15,6 +15,7 @@ module.exports = {
   resolver: '<rootDir>/test/support/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+  transform: {'\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [
     `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,
   ],

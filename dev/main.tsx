@@ -24,7 +24,9 @@ const services: Services = {
   backButton: browserBackButton,
 };
 
-document.body.classList.toggle('fill', urlParameters.has('fill'));
+for (const className of ['fill', 'largeText']) {
+  document.body.classList.toggle(className, urlParameters.has(className));
+}
 createRoot(document.getElementById('phone')!).render(
   <App services={services} />,
 );

@@ -59,6 +59,20 @@ body {
 input,
 textarea {
   outline: none;
+  text-overflow: ellipsis;
+}
+
+/* A browser scrolls `overflow: hidden` to reveal a focused stone; a phone does not. */
+[data-testid='board'] {
+  overflow: clip !important;
+}
+
+/* `?largeText` stands in for a system text size of 200%, which icons ignore. */
+.largeText [dir='auto']:not([style*='MaterialDesignIcons'], input, textarea) {
+  zoom: 2;
+}
+.largeText :is(input, textarea) {
+  font-size: 32px !important;
 }
 
 /* Otherwise the browser scrolls the list under an emulated touch. */

@@ -1,10 +1,6 @@
-import {useEffect, type ReactElement, type ReactNode} from 'react';
-import {
-  AccessibilityInfo,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import {type ReactElement, type ReactNode} from 'react';
+import {View, type StyleProp, type ViewStyle} from 'react-native';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {Note} from '../Note';
 import {Text} from '../Text';
 import styles from './styles';
@@ -26,11 +22,7 @@ export function Field({
   style,
   children,
 }: Props): ReactElement {
-  useEffect(() => {
-    if (error !== undefined) {
-      AccessibilityInfo.announceForAccessibility(error);
-    }
-  }, [error]);
+  useAnnouncement(error ?? '');
 
   return (
     <View style={[styles.field, style]}>

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import Svg, {Circle} from 'react-native-svg';
 import {colors} from 'theme';
 
+/** The same drawing as branding/logo.svg, in theme colors. */
 export function Logo({size}: {size: number}): ReactElement {
   return (
     <View aria-hidden>

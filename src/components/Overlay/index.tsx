@@ -27,7 +27,7 @@ export function Overlay({title, onClose, children}: Props): null {
   const content: ReactElement = (
     <View
       role="dialog"
-      aria-modal
+      accessibilityViewIsModal
       aria-label={title}
       onAccessibilityEscape={onClose}
       style={styles.cover}>

@@ -35,9 +35,7 @@ export function SituationSummary({
       {...touchableProps}>
       <HouseThumbnail stones={record.stones} />
       <View style={styles.texts}>
-        <Text variant="heading" numberOfLines={2} ellipsizeMode="tail">
-          {record.situation.title}
-        </Text>
+        <Text variant="heading">{record.situation.title}</Text>
         <Text variant="caption" color="muted">
           {gameSummary}
         </Text>

@@ -1,4 +1,5 @@
-import {useState, type ReactElement} from 'react';
+import {useState, type ReactElement, type RefObject} from 'react';
+import type {TextInput as NativeTextInput} from 'react-native';
 import type {TextFieldError} from 'domain/fieldSchemas';
 import {MAX_TEXT_LENGTHS, type TextFieldName} from 'domain/limits';
 import {getText} from 'i18n';
@@ -10,10 +11,12 @@ import styles from './styles';
 /** The fraction of the length limit from which the counter is shown. */
 const COUNTER_THRESHOLD = 0.8;
 
-interface Props extends TextInputProps {
+export interface TextFieldProps extends TextInputProps {
   fieldName: TextFieldName;
   value: string;
   error: TextFieldError | null;
+  /** The input that the return key moves to. */
+  nextInputRef?: RefObject<NativeTextInput | null>;
 }
 
 function formatError(fieldName: TextFieldName, error: TextFieldError): string {
@@ -30,10 +33,11 @@ export function TextField({
   fieldName,
   value,
   error,
+  nextInputRef,
   onFocus,
   onBlur,
   ...inputProps
-}: Props): ReactElement {
+}: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
   const label = getText(`fields.${fieldName}`);
   const maxLength = MAX_TEXT_LENGTHS[fieldName];
@@ -57,6 +61,9 @@ export function TextField({
           isFocused && styles.focused,
           error && styles.invalid,
         ]}
+        returnKeyType={nextInputRef ? 'next' : 'done'}
+        submitBehavior={nextInputRef ? 'submit' : undefined}
+        onSubmitEditing={() => nextInputRef?.current?.focus()}
         onFocus={event => {
           setIsFocused(true);
           onFocus?.(event);

@@ -6,5 +6,7 @@ export default {
   clearTarget: 'Remove target',
   expand: 'Show up to the hog line',
   collapse: 'Show the house',
+  setTarget: 'Set a target',
   save: 'Save call',
+  discardMessage: 'This call has not been saved.',
 };

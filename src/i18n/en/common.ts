@@ -8,6 +8,8 @@ export default {
     saveRetrying: 'Could not save — retrying',
     saveWarning:
       'Changes are not saved. Free up some storage and keep Skipbook open.',
+    errorTitle: 'Something went wrong',
+    errorMessage: 'This screen could not be shown. Your book is safe.',
     backToBook: 'Back to the Strategy Book',
     noticeTitle: 'A planning aid',
     notice:
@@ -18,6 +20,9 @@ export default {
     cancel: 'Cancel',
     close: 'Close',
     delete: 'Delete',
+    discard: 'Discard',
+    discardTitle: 'Discard your changes?',
+    keepEditing: 'Keep editing',
     dismiss: 'Dismiss',
     duplicate: 'Duplicate',
     menu: 'Menu',

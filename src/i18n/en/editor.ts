@@ -33,5 +33,6 @@ export default {
     scoreboard: 'Scoreboard',
     ice: 'Ice',
     unknownHammer: 'Unknown',
+    discardMessage: '“%{label}” is too long, so its latest text is not saved.',
   },
 };

@@ -1,6 +1,8 @@
 import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
+import {Button} from 'components/Button';
+import {NudgePad, nudgePosition} from 'components/NudgePad';
 import {Field} from 'components/Field';
 import {IconButton} from 'components/IconButton';
 import {SheetDiagram} from 'components/SheetDiagram';
@@ -31,46 +33,63 @@ export function TargetPicker({stones, call, onChange}: Props): ReactElement {
       : [...stones.filter(isInPlay), ...(target ? [target] : [])],
   );
   return (
-    <Field label={getText('callForm.target')} style={styles.picker}>
-      <SheetFrame
-        testID="target-picker"
-        region={region}
-        style={[styles.diagram, isExpanded && styles.expandedDiagram]}>
-        {viewport => (
-          <GestureDetector
-            touchAction="pan-y"
-            gesture={Gesture.Tap()
-              .runOnJS(true)
-              .onEnd(event => onChange(convertToSheet(viewport, event)))}>
-            <View collapsable={false}>
-              <SheetDiagram viewport={viewport} stones={stones}>
-                {target && (
-                  <TargetMarker
-                    viewport={viewport}
-                    target={target}
-                    color={call.thrower}
-                  />
-                )}
-              </SheetDiagram>
-            </View>
-          </GestureDetector>
-        )}
-      </SheetFrame>
-      <View pointerEvents="box-none" style={styles.pickerButtons}>
-        <IconButton
-          variant="filled"
-          icon="map-marker-off-outline"
-          label={getText('callForm.clearTarget')}
-          disabled={!target}
-          onPress={() => onChange(null)}
+    <>
+      <Field label={getText('callForm.target')} style={styles.picker}>
+        <SheetFrame
+          testID="target-picker"
+          region={region}
+          style={[styles.diagram, isExpanded && styles.expandedDiagram]}>
+          {viewport => (
+            <GestureDetector
+              touchAction="pan-y"
+              gesture={Gesture.Tap()
+                .runOnJS(true)
+                .onEnd(event => onChange(convertToSheet(viewport, event)))}>
+              <View collapsable={false}>
+                <SheetDiagram viewport={viewport} stones={stones}>
+                  {target && (
+                    <TargetMarker
+                      viewport={viewport}
+                      target={target}
+                      color={call.thrower}
+                    />
+                  )}
+                </SheetDiagram>
+              </View>
+            </GestureDetector>
+          )}
+        </SheetFrame>
+        <View pointerEvents="box-none" style={styles.pickerButtons}>
+          <IconButton
+            variant="filled"
+            icon="map-marker-off-outline"
+            label={getText('callForm.clearTarget')}
+            disabled={!target}
+            onPress={() => onChange(null)}
+          />
+          <IconButton
+            variant="filled"
+            icon={isExpanded ? 'arrow-collapse' : 'arrow-expand'}
+            label={getText(
+              isExpanded ? 'callForm.collapse' : 'callForm.expand',
+            )}
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+        </View>
+      </Field>
+      {target ? (
+        <NudgePad
+          onNudge={direction =>
+            onChange(nudgePosition(target, direction, 0.05))
+          }
         />
-        <IconButton
-          variant="filled"
-          icon={isExpanded ? 'arrow-collapse' : 'arrow-expand'}
-          label={getText(isExpanded ? 'callForm.collapse' : 'callForm.expand')}
-          onPress={() => setIsExpanded(!isExpanded)}
+      ) : (
+        <Button
+          icon="crosshairs"
+          label={getText('callForm.setTarget')}
+          onPress={() => onChange({x: 0, y: 0})}
         />
-      </View>
-    </Field>
+      )}
+    </>
   );
 }

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Button} from 'components/Button';
 import {ChipGroup} from 'components/ChipGroup';
+import {DiscardGuard} from 'components/Dialog/DiscardGuard';
 import {Footer} from 'components/Footer';
 import {Header} from 'components/Header';
 import {IconButton} from 'components/IconButton';
@@ -71,6 +72,7 @@ export function CallFormScene({record, callId}: Props): ReactElement {
           fieldName="purpose"
           value={details.purpose}
           error={viewModel.purposeError}
+          nextInputRef={viewModel.missInputRef}
           onChangeText={purpose => updateDetails({purpose})}
         />
         <TextField
@@ -93,6 +95,10 @@ export function CallFormScene({record, callId}: Props): ReactElement {
           onPress={viewModel.submitForm}
         />
       </Footer>
+      <DiscardGuard
+        hasUnsavedInput={viewModel.hasUnsavedInput}
+        message={getText('callForm.discardMessage')}
+      />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {useRef, useState, type RefObject} from 'react';
+import {useEffect, useRef, useState, type RefObject} from 'react';
 import type {TextInput} from 'react-native';
+import {shallowEqual} from 'react-redux';
 import {useDoubleTapGuard} from 'components/hooks/useDoubleTapGuard';
 import {useAppDispatch} from 'data/redux/hooks';
 import {situationActions} from 'data/redux/situations';
@@ -12,6 +13,7 @@ import type {Navigation} from '../routes';
 
 interface CallFormViewModel {
   details: CallDetails;
+  hasUnsavedInput: boolean;
   purposeError: TextFieldError | null;
   missError: TextFieldError | null;
   purposeInputRef: RefObject<TextInput | null>;
@@ -31,11 +33,13 @@ export function useCallFormViewModel(
   const navigation = useNavigation<Navigation>();
   const purposeInputRef = useRef<TextInput>(null);
   const missInputRef = useRef<TextInput>(null);
-  const [details, setDetails] = useState<CallDetails>(
+  const [initialDetails] = useState<CallDetails>(
     () =>
       record.calls.find(call => call.id === callId) ??
       createDefaultCall(record),
   );
+  const [details, setDetails] = useState(initialDetails);
+  const [isSaved, setIsSaved] = useState(false);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const purposeError = validateText('purpose', details.purpose);
   const missError = validateText('missToAvoid', details.missToAvoid);
@@ -54,8 +58,15 @@ export function useCallFormViewModel(
           })
         : situationActions.updateCall(situationId, {callId, changes}),
     );
-    navigation.goBack();
+    setIsSaved(true);
   });
+
+  // The form closes a render after the save, when the discard guard is off.
+  useEffect(() => {
+    if (isSaved) {
+      navigation.goBack();
+    }
+  }, [isSaved, navigation]);
 
   function updateDetails(changes: Partial<CallDetails>): void {
     setDetails(current => ({...current, ...changes}));
@@ -79,6 +90,7 @@ export function useCallFormViewModel(
 
   return {
     details,
+    hasUnsavedInput: !isSaved && !shallowEqual(details, initialDetails),
     // A new form is empty, which is not an error until it is submitted.
     purposeError:
       purposeError === 'empty' && !hasSubmitted ? null : purposeError,

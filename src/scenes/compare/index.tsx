@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {Button} from 'components/Button';
 import {Header} from 'components/Header';
+import {HeaderAction} from 'components/Header/HeaderAction';
 import {Screen} from 'components/Screen';
 import type {SituationRecord} from 'domain/types';
 import {getText} from 'i18n';
@@ -21,8 +21,7 @@ export function CompareScene({
         title={getText(comparedRecords ? 'compare.title' : 'editor.compare')}
         onBack={viewModel.goBack}>
         {comparedRecords && (
-          <Button
-            variant="pill"
+          <HeaderAction
             icon="swap-horizontal"
             label={getText('compare.change')}
             onPress={viewModel.openPicker}

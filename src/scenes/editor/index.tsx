@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {ActionMenu} from 'components/ActionMenu';
-import {Button} from 'components/Button';
 import {DeleteSituationDialog} from 'components/Dialog/DeleteSituationDialog';
 import {Header} from 'components/Header';
+import {HeaderAction} from 'components/Header/HeaderAction';
 import {IconButton} from 'components/IconButton';
 import {Screen} from 'components/Screen';
 import {SegmentedControl} from 'components/SegmentedControl';
@@ -42,8 +42,7 @@ export function EditorScene({record}: {record: SituationRecord}): ReactElement {
         title={record.situation.title}
         subtitle={<SaveIndicator />}
         onBack={viewModel.goBack}>
-        <Button
-          variant="pill"
+        <HeaderAction
           icon="clipboard-text-outline"
           label={getText('editor.brief')}
           onPress={viewModel.openBrief}

@@ -5,6 +5,7 @@ import {Button} from 'components/Button';
 import {MessageScreen} from 'components/MessageScreen';
 import {Note} from 'components/Note';
 import {getText} from 'i18n';
+import {ErrorBoundary} from './ErrorBoundary';
 import {LaunchScreen} from './LaunchScreen';
 import styles from './styles';
 import {useShellViewModel} from './useShellViewModel';
@@ -33,7 +34,9 @@ export function Shell({onRetryLoad, children}: Props): ReactElement {
       {viewModel.loadStatus === 'loading' && (
         <LaunchScreen progress={viewModel.loadProgress} />
       )}
-      {viewModel.loadStatus === 'loaded' && children}
+      {viewModel.loadStatus === 'loaded' && (
+        <ErrorBoundary>{children}</ErrorBoundary>
+      )}
       {viewModel.loadStatus === 'failed' && (
         <MessageScreen
           icon="book-alert-outline"

@@ -138,3 +138,15 @@ test('writes nothing after a failed directory listing', async () => {
 
   expect(Object.fromEntries(fileSystem.files)).toEqual(files);
 });
+
+test('loads the book with default settings when the settings file is corrupt', async () => {
+  const {store} = await loadStore({
+    ...createBookFiles([record]),
+    'book/settings.1.json': '{"notice',
+  });
+
+  expect(store.getState()).toMatchObject({
+    situations: {[situationId]: record},
+    settings: {noticeAcknowledged: false},
+  });
+});

@@ -143,3 +143,32 @@ test.each(['writeFile', 'moveFile'] as const)(
     ).toBe('Edited');
   },
 );
+
+describe('with an edit during a write', () => {
+  async function editDuringWrite() {
+    const {store, fileSystem} = await loadStore(files);
+    fileSystem.delayMs = 1000;
+    renameSituation(store, 'First');
+    await jest.advanceTimersByTimeAsync(600);
+    renameSituation(store, 'Second');
+    return {store, fileSystem};
+  }
+
+  test('the status stays saving when the first write completes', async () => {
+    const {store} = await editDuringWrite();
+
+    await jest.advanceTimersByTimeAsync(2500);
+
+    expect(selectSaveStatus(store.getState())).toBe('saving');
+  });
+
+  test('the later edit is the one stored', async () => {
+    const {fileSystem} = await editDuringWrite();
+
+    await jest.runAllTimersAsync();
+
+    expect(
+      (await reloadState(fileSystem)).situations[situationId].situation.title,
+    ).toBe('Second');
+  });
+});

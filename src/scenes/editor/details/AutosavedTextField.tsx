@@ -1,12 +1,13 @@
 import type {ReactElement} from 'react';
-import type {TextInputProps} from 'react-native';
-import {TextField} from 'components/TextField';
+import {DiscardGuard} from 'components/Dialog/DiscardGuard';
+import {TextField, type TextFieldProps} from 'components/TextField';
 import {validateText} from 'domain/fieldSchemas';
+import {getText} from 'i18n';
 import type {FieldBinding} from './useDetailsViewModel';
 import {useFieldDraft} from './useFieldDraft';
 
 type Props = FieldBinding<'title' | 'objective' | 'opponent' | 'iceNote'> &
-  Omit<TextInputProps, 'value' | 'onChange'>;
+  Omit<TextFieldProps, 'error' | 'onChange'>;
 
 export function AutosavedTextField({
   fieldName,
@@ -30,14 +31,22 @@ export function AutosavedTextField({
   }
 
   return (
-    <TextField
-      fieldName={fieldName}
-      value={draftText ?? value}
-      error={error}
-      onChangeText={handleChangeText}
-      // Text over the limit stays in the field, so that the user can shorten it.
-      onBlur={error === 'tooLong' ? undefined : clearDraft}
-      {...inputProps}
-    />
+    <>
+      <TextField
+        fieldName={fieldName}
+        value={draftText ?? value}
+        error={error}
+        onChangeText={handleChangeText}
+        // Text over the limit stays in the field, so that the user can shorten it.
+        onBlur={error === 'tooLong' ? undefined : clearDraft}
+        {...inputProps}
+      />
+      <DiscardGuard
+        hasUnsavedInput={error === 'tooLong'}
+        message={getText('details.discardMessage', {
+          label: getText(`fields.${fieldName}`),
+        })}
+      />
+    </>
   );
 }

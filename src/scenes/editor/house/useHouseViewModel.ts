@@ -1,11 +1,13 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
+import {useAnnouncement} from 'components/hooks/useAnnouncement';
 import {useBackButton} from 'components/hooks/useBackButton';
 import {useAppDispatch, useAppSelector} from 'data/redux/hooks';
 import {selectCount} from 'data/redux/selectors';
 import {situationActions} from 'data/redux/situations';
 import type {CountResult} from 'domain/count';
 import type {SituationRecord, Stone} from 'domain/types';
+import {formatCount} from 'formatters/count';
 import {useStoneActions, type StoneActions} from './useStoneActions';
 
 interface HouseViewModel {
@@ -38,6 +40,8 @@ export function useHouseViewModel(
     () => setSelectedStoneId(null),
     isFocused && isVisible && selectedStone !== undefined,
   );
+
+  useAnnouncement(formatCount(count));
 
   return {
     count,

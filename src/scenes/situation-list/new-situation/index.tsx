@@ -1,4 +1,5 @@
-import type {ReactElement} from 'react';
+import {useRef, type ReactElement} from 'react';
+import type {TextInput} from 'react-native';
 import {BottomSheet, BottomSheetBody} from 'components/BottomSheet';
 import {Button} from 'components/Button';
 import {
@@ -17,6 +18,7 @@ interface FormProps {
 function NewSituationForm({onCreate}: FormProps): ReactElement {
   const {fields, titleError, opponentError, updateFields, submitForm} =
     useNewSituationViewModel(onCreate);
+  const opponentInputRef = useRef<TextInput>(null);
   return (
     <BottomSheetBody
       footer={
@@ -32,9 +34,11 @@ function NewSituationForm({onCreate}: FormProps): ReactElement {
         fieldName="title"
         value={fields.title}
         error={titleError}
+        nextInputRef={opponentInputRef}
         onChangeText={title => updateFields({title})}
       />
       <TextField
+        ref={opponentInputRef}
         autoCapitalize="words"
         fieldName="opponent"
         value={fields.opponent}

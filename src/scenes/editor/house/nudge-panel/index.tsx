@@ -1,6 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {Card} from 'components/Card';
+import {useAnnouncement} from 'components/hooks/useAnnouncement';
 import {IconButton} from 'components/IconButton';
 import {NudgePad, nudgePosition} from 'components/NudgePad';
 import {SegmentedControl} from 'components/SegmentedControl';
@@ -23,10 +24,11 @@ interface Props {
 
 export function NudgePanel({stone, actions}: Props): ReactElement {
   const [stepMeters, setStepMeters] = useState<number>(FINE_STEP_METERS);
+  useAnnouncement(formatButtonDistance(stone));
   return (
     <Card style={styles.panel}>
       <View style={styles.header}>
-        <View accessible aria-live="polite" style={styles.description}>
+        <View accessible style={styles.description}>
           <StoneGlyph color={stone.color} size={26} />
           <View style={styles.texts}>
             <Text variant="strong">{getText(`stone.${stone.color}`)}</Text>
