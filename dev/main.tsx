@@ -22,6 +22,7 @@ const services: Services = {
   imageCapture: browserImageCapture,
   sharing: browserSharing,
   backButton: browserBackButton,
+  haptics: {playImpact: () => undefined},
 };
 
 for (const className of ['fill', 'largeText']) {

@@ -5,7 +5,7 @@ import {
   type Page,
 } from '@playwright/test';
 
-interface Point {
+export interface Point {
   x: number;
   y: number;
 }
@@ -53,19 +53,25 @@ export async function getCenter(locator: Locator): Promise<Point> {
   return {x: box.x + box.width / 2, y: box.y + box.height / 2};
 }
 
+function getTwelveFootRing(page: Page, testId: string) {
+  return page.getByTestId(testId).locator('circle').first();
+}
+
+/** In pixels per meter. */
+export async function getDrawnScale(page: Page, testId = 'board') {
+  const box = (await getTwelveFootRing(page, testId).boundingBox())!;
+  return box.width / TWELVE_FOOT_DIAMETER_METERS;
+}
+
 /** Measures the drawn twelve-foot ring, independently of the app's own conversion. */
 export async function getPagePoint(
   page: Page,
   position: Point,
   testId = 'board',
 ): Promise<Point> {
-  const ring = page.getByTestId(testId).locator('circle').first();
-  const box = (await ring.boundingBox())!;
-  const scale = box.width / TWELVE_FOOT_DIAMETER_METERS;
-  return {
-    x: box.x + box.width / 2 + position.x * scale,
-    y: box.y + box.height / 2 - position.y * scale,
-  };
+  const tee = await getCenter(getTwelveFootRing(page, testId));
+  const scale = await getDrawnScale(page, testId);
+  return {x: tee.x + position.x * scale, y: tee.y - position.y * scale};
 }
 
 /** Leaves the pointer down at `end`. */

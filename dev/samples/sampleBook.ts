@@ -11,6 +11,7 @@ const SEVENTH_END: RecordOptions = {
   opponent: 'Granite Club',
   objective: 'Score two; never give up a steal',
   endNumber: 7,
+  nextStoneNumber: 12,
   ownScore: 4,
   oppScore: 5,
   hammer: 'red',
@@ -92,6 +93,7 @@ export function createSampleBook(): SituationRecord[] {
       ownScore: 6,
       oppScore: 6,
       ownColor: 'yellow',
+      nextStoneNumber: 5,
       hammer: 'red',
       stones: [
         ['yellow', 0.05, 2.9],

@@ -2,6 +2,7 @@ import {dragPointer, getButton, getCenter} from '../support';
 import {
   fillField,
   SAMPLE_ROW,
+  selectOption,
   waitForText,
   type AppState,
   type Step,
@@ -19,6 +20,7 @@ export function listBookStates({
   app,
   common,
   fields,
+  game,
   situationList,
 }: Texts): AppState[] {
   const {newSituation, create, acknowledgeNotice} = situationList;
@@ -66,6 +68,15 @@ export function listBookStates({
         common.delete,
       ],
       primaryAction: common.delete,
+    },
+    {
+      name: 'new-situation-doubles',
+      steps: [
+        newSituation,
+        selectOption(game.discipline.mixedDoubles),
+        selectOption(situationList.formation.powerPlayLeft),
+      ],
+      primaryAction: create,
     },
     {name: 'new-situation', steps: [newSituation], primaryAction: create},
     {

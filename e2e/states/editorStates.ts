@@ -1,4 +1,4 @@
-import {getButton} from '../support';
+import {getButton, getCenter, getPagePoint, startDrag} from '../support';
 import {
   fillField,
   GENERATED_ROW,
@@ -6,10 +6,14 @@ import {
   selectTab,
   waitForText,
   type AppState,
+  type Step,
   type Texts,
 } from './types';
 
-const SHOT_ROCK = /, 52\scm/;
+// Touch areas overlap on a small board, where the board itself picks the nearest stone.
+function pressShotRock(delay: number): Step {
+  return page => getButton(page, /, 52\scm/).click({delay, force: true});
+}
 
 export function listHouseStates({
   app,
@@ -27,6 +31,34 @@ export function listHouseStates({
       primaryAction: addRed,
     },
     {
+      name: 'house-zoomed',
+      steps: [SAMPLE_ROW, house.zoomIn],
+      primaryAction: house.zoomOut,
+    },
+    {name: 'house-flipped', steps: [SAMPLE_ROW, house.flipTo.throwerView]},
+    {
+      name: 'house-protected',
+      steps: [/^Steal in the extra/],
+      primaryAction: addRed,
+    },
+    {
+      name: 'house-impossible',
+      steps: [/^Steal in the extra/, addRed],
+      primaryAction: addRed,
+    },
+    {
+      name: 'house-dragging',
+      steps: [
+        SAMPLE_ROW,
+        async page =>
+          startDrag(
+            page,
+            await getCenter(getButton(page, addRed)),
+            await getPagePoint(page, {x: -0.2, y: 0.4}),
+          ),
+      ],
+    },
+    {
       name: 'house-measure',
       steps: [/^Take one or blank/],
       primaryAction: addRed,
@@ -39,15 +71,12 @@ export function listHouseStates({
     },
     {
       name: 'house-selected',
-      steps: [SAMPLE_ROW, SHOT_ROCK, house.markCandidate],
+      steps: [SAMPLE_ROW, pressShotRock(0), house.markCandidate],
       primaryAction: addRed,
     },
     {
       name: 'house-stone-menu',
-      steps: [
-        SAMPLE_ROW,
-        page => getButton(page, SHOT_ROCK).click({delay: 900}),
-      ],
+      steps: [SAMPLE_ROW, pressShotRock(900)],
       primaryAction: common.delete,
     },
     {

@@ -1,7 +1,8 @@
+import {getScheduledStone} from './game';
 import {MAX_CALL_COUNT} from './limits';
 import type {Point} from './sheet';
 import {getOpposingColor} from './stones';
-import type {Call, CallDetails, SituationRecord} from './types';
+import type {Call, CallDetails, SituationRecord, StoneColor} from './types';
 
 export function getTarget({
   targetX,
@@ -14,13 +15,22 @@ export function canAddCall(record: SituationRecord): boolean {
   return record.calls.length < MAX_CALL_COUNT;
 }
 
+/** Follows the stone order when it is known, and otherwise alternates the calls. */
+export function getDefaultThrower(
+  {situation, calls}: SituationRecord,
+  callIndex: number,
+): StoneColor {
+  const alternatingThrower =
+    callIndex > 0
+      ? getOpposingColor(calls[callIndex - 1].thrower)
+      : situation.ownColor;
+  return getScheduledStone(situation, callIndex)?.thrower ?? alternatingThrower;
+}
+
 /** The initial form values of a call appended to `record`. */
 export function createDefaultCall(record: SituationRecord): CallDetails {
-  const previousCall = record.calls.at(-1);
   return {
-    thrower: previousCall
-      ? getOpposingColor(previousCall.thrower)
-      : record.situation.ownColor,
+    thrower: getDefaultThrower(record, record.calls.length),
     turn: 'in',
     weight: 'draw',
     purpose: '',

@@ -36,6 +36,7 @@ export const INTEGER_SCHEMAS: Record<IntegerFieldName, Joi.NumberSchema> = {
   endNumber: createIntegerSchema('endNumber'),
   ownScore: createIntegerSchema('ownScore'),
   oppScore: createIntegerSchema('oppScore'),
+  nextStoneNumber: createIntegerSchema('nextStoneNumber'),
 };
 
 export function validateText(

@@ -1,4 +1,6 @@
 export const MAX_STONES_PER_COLOR = 8;
+/** Limits adding only; the loader accepts MAX_STONES_PER_COLOR in every discipline. */
+export const MAX_DOUBLES_STONES_PER_COLOR = 6;
 export const MAX_CALL_COUNT = 16;
 
 /** Lengths are in UTF-16 code units, as joi counts them. */
@@ -16,5 +18,6 @@ export const INTEGER_RANGES = {
   endNumber: {min: 1, max: 12},
   ownScore: {min: 0, max: 30},
   oppScore: {min: 0, max: 30},
+  nextStoneNumber: {min: 1, max: 16},
 } as const;
 export type IntegerFieldName = keyof typeof INTEGER_RANGES;

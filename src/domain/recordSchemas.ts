@@ -1,11 +1,17 @@
 import Joi from 'joi';
 import {INTEGER_SCHEMAS, TEXT_SCHEMAS} from './fieldSchemas';
+import {isEndComplete} from './game';
 import {MAX_CALL_COUNT, MAX_STONES_PER_COLOR} from './limits';
 import {EPSILON_METERS, MAX_STONE_X, MAX_STONE_Y, MIN_STONE_Y} from './sheet';
 import {countStones} from './stones';
 import {
+  BOARD_ORIENTATIONS,
+  DEFAULT_SETTINGS,
+  DISCIPLINES,
   HAMMERS,
+  SCHEDULED_END_COUNTS,
   SCHEMA_VERSION,
+  SITUATION_DEFAULTS,
   STONE_COLORS,
   TURNS,
   WEIGHTS,
@@ -37,6 +43,7 @@ const validateRecordInvariants: Joi.CustomValidator<SituationRecord> = (
   const {situation, stones, calls} = record;
   const children = [...stones, ...calls];
   const isConsistent =
+    !isEndComplete(situation, 0) &&
     new Set(children.map(child => child.id)).size === children.length &&
     children.every(child => child.situationId === situation.id) &&
     STONE_COLORS.every(
@@ -46,6 +53,13 @@ const validateRecordInvariants: Joi.CustomValidator<SituationRecord> = (
     calls.every(call => (call.targetX === null) === (call.targetY === null));
   return isConsistent ? record : helpers.error('any.invalid');
 };
+
+function addDefault(
+  schema: Joi.Schema,
+  defaultValue: Joi.BasicType,
+): Joi.Schema {
+  return schema.optional().default(defaultValue);
+}
 
 const idSchema = Joi.string().pattern(UUID_PATTERN);
 const timestampSchema = Joi.string().custom(validateTimestamp);
@@ -72,6 +86,18 @@ const situationSchema = Joi.object<Situation>({
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
   schemaVersion: Joi.valid(SCHEMA_VERSION),
+  discipline: addDefault(
+    Joi.valid(...DISCIPLINES),
+    SITUATION_DEFAULTS.discipline,
+  ),
+  scheduledEndCount: addDefault(
+    Joi.valid(...SCHEDULED_END_COUNTS),
+    SITUATION_DEFAULTS.scheduledEndCount,
+  ),
+  nextStoneNumber: addDefault(
+    INTEGER_SCHEMAS.nextStoneNumber.allow(null),
+    SITUATION_DEFAULTS.nextStoneNumber,
+  ),
 });
 
 const stoneSchema = Joi.object<Stone>({
@@ -105,6 +131,10 @@ const recordSchema = Joi.object<SituationRecord>({
 const settingsSchema = Joi.object<Settings>({
   noticeAcknowledged: Joi.boolean(),
   lastOpenedSituationId: idSchema.allow(null),
+  boardOrientation: addDefault(
+    Joi.valid(...BOARD_ORIENTATIONS),
+    DEFAULT_SETTINGS.boardOrientation,
+  ),
 });
 
 /** Returns null when `data` is not a valid record. */

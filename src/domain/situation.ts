@@ -1,8 +1,11 @@
+import {applyDoublesSetup, type DoublesSetup} from './doublesSetup';
 import {MAX_TEXT_LENGTHS} from './limits';
 import {
   SCHEMA_VERSION,
+  SITUATION_DEFAULTS,
   type SituationDetails,
   type SituationRecord,
+  type StoneColor,
 } from './types';
 
 const DUPLICATE_TITLE_SUFFIX = ' (alt)';
@@ -13,25 +16,29 @@ export interface CreationContext {
   timestamp: string;
 }
 
-export type NewSituationFields = Pick<
-  SituationDetails,
-  'title' | 'opponent' | 'ownColor'
->;
+export interface NewSituationFields extends Partial<SituationDetails> {
+  title: string;
+  opponent: string;
+  ownColor: StoneColor;
+  /** Omitted for a four-player game. */
+  doublesSetup?: DoublesSetup;
+}
 
 export function createSituation(
-  fields: NewSituationFields,
+  {doublesSetup, ...details}: NewSituationFields,
   {createId, timestamp}: CreationContext,
 ): SituationRecord {
-  return {
+  const record: SituationRecord = {
     situation: {
       id: createId(),
-      ...fields,
       objective: '',
       endNumber: 1,
       ownScore: 0,
       oppScore: 0,
       hammer: 'unknown',
       iceNote: '',
+      ...SITUATION_DEFAULTS,
+      ...details,
       duplicatedFromId: null,
       createdAt: timestamp,
       updatedAt: timestamp,
@@ -40,6 +47,9 @@ export function createSituation(
     stones: [],
     calls: [],
   };
+  return doublesSetup
+    ? applyDoublesSetup(record, doublesSetup, createId)
+    : record;
 }
 
 function createDuplicateTitle(sourceTitle: string): string {

@@ -1,4 +1,4 @@
-import {MAX_STONES_PER_COLOR} from './limits';
+import {MAX_DOUBLES_STONES_PER_COLOR, MAX_STONES_PER_COLOR} from './limits';
 import {resolvePosition} from './placement';
 import {EPSILON_METERS, getDistance, MAX_STONE_Y, type Point} from './sheet';
 import type {SheetStone, SituationRecord, StoneColor} from './types';
@@ -20,7 +20,11 @@ export function countRemainingStones(
   record: SituationRecord,
   color: StoneColor,
 ): number {
-  return MAX_STONES_PER_COLOR - countStones(record.stones, color);
+  const maxCount =
+    record.situation.discipline === 'mixedDoubles'
+      ? MAX_DOUBLES_STONES_PER_COLOR
+      : MAX_STONES_PER_COLOR;
+  return Math.max(0, maxCount - countStones(record.stones, color));
 }
 
 // Each edit below returns `record` itself when it changes nothing, so that the

@@ -21,6 +21,14 @@ export const WEIGHTS = [
 ] as const;
 export type Weight = (typeof WEIGHTS)[number];
 
+export const DISCIPLINES = ['fourPlayer', 'mixedDoubles'] as const;
+export type Discipline = (typeof DISCIPLINES)[number];
+
+export const SCHEDULED_END_COUNTS = [6, 8, 10] as const;
+
+export const BOARD_ORIENTATIONS = ['skipView', 'throwerView'] as const;
+export type BoardOrientation = (typeof BOARD_ORIENTATIONS)[number];
+
 /** The fields of a situation that the user edits. */
 export interface SituationDetails {
   title: string;
@@ -32,15 +40,25 @@ export interface SituationDetails {
   ownColor: StoneColor;
   hammer: Hammer;
   iceNote: string;
+  scheduledEndCount: (typeof SCHEDULED_END_COUNTS)[number];
+  nextStoneNumber: number | null;
 }
 
 export interface Situation extends SituationDetails {
   id: string;
+  discipline: Discipline;
   duplicatedFromId: string | null;
   createdAt: string;
   updatedAt: string;
   schemaVersion: number;
 }
+
+/** The values of the fields that a stored situation may omit. */
+export const SITUATION_DEFAULTS = {
+  discipline: 'fourPlayer',
+  scheduledEndCount: 8,
+  nextStoneNumber: null,
+} as const satisfies Partial<Situation>;
 
 /** The fields of a stone that the rules depend on. */
 export interface SheetStone extends Point {
@@ -82,9 +100,11 @@ export type RecordsById = Record<string, SituationRecord>;
 export interface Settings {
   noticeAcknowledged: boolean;
   lastOpenedSituationId: string | null;
+  boardOrientation: BoardOrientation;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
   noticeAcknowledged: false,
   lastOpenedSituationId: null,
+  boardOrientation: 'skipView',
 };

@@ -1,9 +1,13 @@
-import {calculateCount} from 'domain/count';
+import {calculateCount, compareByDistance} from 'domain/count';
+import {getScheduledStone} from 'domain/game';
+import {isInPlay} from 'domain/sheet';
 import type {Call, Situation, SituationRecord} from 'domain/types';
 import {getText} from 'i18n';
 import {formatCallWithThrower, formatMissToAvoid} from './call';
 import {formatCount, formatLaterMeasure} from './count';
+import {formatDiscipline, formatGameState, formatScheduledStone} from './game';
 import {formatHammer, formatOpponent, formatScoreWithColors} from './situation';
+import {formatStoneLine} from './stone';
 import {joinParts} from './text';
 
 function formatHeading(situation: Situation): string {
@@ -13,10 +17,12 @@ function formatHeading(situation: Situation): string {
       situation.title.trim(),
       joinParts([
         formatOpponent(situation),
+        formatDiscipline(situation),
         getText('situation.end', {number: situation.endNumber}),
       ]),
       formatScoreWithColors(situation),
       formatHammer(situation),
+      formatGameState(situation),
       objective === '' ? null : getText('brief.text.objective', {objective}),
     ],
     '\n',
@@ -25,9 +31,19 @@ function formatHeading(situation: Situation): string {
 
 function formatHouse({stones}: SituationRecord): string {
   const count = calculateCount(stones);
-  return getText('brief.text.count', {
-    result: joinParts([formatCount(count), formatLaterMeasure(count)]),
-  });
+  const result = joinParts([formatCount(count), formatLaterMeasure(count)]);
+  const stoneLines = stones
+    .filter(isInPlay)
+    .sort(compareByDistance)
+    .map(stone => `• ${formatStoneLine(stone)}`);
+  return joinParts(
+    [
+      getText('brief.text.count', {result}),
+      stoneLines.length > 0 ? getText('brief.text.stones') : null,
+      ...stoneLines,
+    ],
+    '\n',
+  );
 }
 
 function formatCall(call: Call): string {
@@ -40,7 +56,7 @@ function formatCall(call: Call): string {
   );
 }
 
-function formatCalls({calls}: SituationRecord): string {
+function formatCalls(calls: Call[]): string {
   if (calls.length === 0) {
     return getText('call.none');
   }
@@ -54,12 +70,19 @@ function formatCalls({calls}: SituationRecord): string {
 
 /** Complete without the image, because some target apps keep only the text. */
 export function formatBriefText(record: SituationRecord): string {
+  const scheduledStone = getScheduledStone(record.situation, 0);
   const iceNote = record.situation.iceNote.trim();
   return joinParts(
     [
       formatHeading(record.situation),
       formatHouse(record),
-      formatCalls(record),
+      joinParts(
+        [
+          scheduledStone && formatScheduledStone(scheduledStone),
+          formatCalls(record.calls),
+        ],
+        '\n',
+      ),
       iceNote === '' ? null : getText('brief.text.iceNote', {note: iceNote}),
     ],
     '\n\n',

@@ -36,9 +36,14 @@ export interface BackButton {
   addListener(onPress: () => void): () => void;
 }
 
+export interface Haptics {
+  playImpact: () => void;
+}
+
 export interface Services {
   fileSystem: FileSystem;
   imageCapture: ImageCapture;
   sharing: Sharing;
   backButton: BackButton;
+  haptics: Haptics;
 }

@@ -30,6 +30,7 @@ export const colors = {
   fourFoot: '#EE9A9D',
   sheetLine: '#5C6B7A',
   markFill: 'rgba(255, 255, 255, 0.5)',
+  protectedMark: '#15803D',
   ink: '#17181C',
   granite: '#8F97A1',
   red: '#D9232B',

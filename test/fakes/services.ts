@@ -17,6 +17,7 @@ export function createFakeServices(fileSystem: FakeFileSystem) {
   return {
     fileSystem,
     backButton: createFakeBackButton(),
+    haptics: {playImpact: jest.fn()},
     imageCapture: {captureView: jest.fn(async () => 'cG5n')},
     sharing: {
       shareText: jest.fn(async (_text: string) => {}),

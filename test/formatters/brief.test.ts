@@ -35,3 +35,17 @@ test('mentions a measure for a later point', () => {
 
   expect(formatBriefText(record)).toContain('Count: Red 1 · Measure for 2');
 });
+
+test('lists the stones in play by distance, with their position names', () => {
+  const record = buildRecord({
+    stones: [
+      ['yellow', 0, 3],
+      ['red', -0.3, 0.4],
+      ['red', 0, -3],
+    ],
+  });
+
+  expect(formatBriefText(record)).toContain(
+    '\n• Red: Top four-foot, left (50 cm)\n• Yellow: Tight center guard\n\n',
+  );
+});

@@ -61,3 +61,13 @@ test('editing a call keeps its index', async () => {
   const [{calls}] = await readSavedRecords(fileSystem);
   expect(calls.map(call => call.purpose)).toEqual(['Edited', 'Purpose 2']);
 });
+
+test('defaults the thrower to the team whose stone is next', async () => {
+  await renderNewCallForm({
+    ownColor: 'red',
+    hammer: 'red',
+    nextStoneNumber: 13,
+  });
+
+  expect(screen.getByRole('radio', {name: 'Yellow'})).toBeChecked();
+});

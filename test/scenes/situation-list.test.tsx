@@ -4,6 +4,7 @@ import {
   enterText,
   performAccessibilityAction,
   pressButton,
+  pressControl,
   readSavedRecords,
   relaunchApp,
   renderApp,
@@ -136,4 +137,23 @@ test('a new situation takes its opponent and color from the last opened one', as
     opponent: 'Thistle',
     ownColor: 'yellow',
   });
+});
+
+test('a mixed doubles power play gives the house stone to the hammer team', async () => {
+  const {fileSystem} = await renderApp();
+  await pressButton('New situation');
+
+  await pressControl('radio', 'Mixed doubles');
+  await pressControl('radio', 'Left');
+  await pressButton('Create');
+
+  expect(await readSavedRecords(fileSystem)).toMatchObject([
+    {
+      situation: {discipline: 'mixedDoubles', hammer: 'red'},
+      stones: [
+        {color: 'red', x: -1.219, y: 0.145},
+        {color: 'yellow', x: -1.11, y: 3.345},
+      ],
+    },
+  ]);
 });

@@ -7,7 +7,7 @@ function selectPackageEntry(manifest) {
   }
   const isGestureHandler =
     manifest.name === 'react-native-gesture-handler' ||
-    manifest.main?.includes('ReanimatedSwipeable');
+    /ReanimatedSwipeable|jestUtils/.test(manifest.main);
   return isGestureHandler
     ? {...manifest, main: manifest['react-native']}
     : manifest;

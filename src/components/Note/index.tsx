@@ -10,14 +10,14 @@ const SEVERITIES = {
   error: {icon: 'alert-circle-outline', color: 'error', variant: 'label'},
 } as const;
 
-interface Props {
+export interface NoteProps {
   text: string;
   severity?: keyof typeof SEVERITIES;
   icon?: IconName;
 }
 
 /** A short inline message with an icon. */
-export function Note({text, severity = 'info', icon}: Props): ReactElement {
+export function Note({text, severity = 'info', icon}: NoteProps): ReactElement {
   const appearance = SEVERITIES[severity];
   return (
     <View

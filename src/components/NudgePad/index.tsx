@@ -1,45 +1,66 @@
-import type {ReactElement} from 'react';
+import {useEffect, useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import type {Point} from 'domain/sheet';
-import {getText} from 'i18n';
+import {useStableCallback} from '../hooks/useStableCallback';
 import {IconButton} from '../IconButton';
 import styles from './styles';
+import {useNudges, type Nudge} from './useNudges';
 
-export const NUDGE_DIRECTIONS = ['left', 'up', 'down', 'right'] as const;
-export type NudgeDirection = (typeof NUDGE_DIRECTIONS)[number];
+const REPEAT_DELAY_MS = 300;
+const REPEAT_INTERVAL_MS = 100;
 
-const UNIT_VECTORS: Record<NudgeDirection, Point> = {
-  left: {x: -1, y: 0},
-  up: {x: 0, y: 1},
-  down: {x: 0, y: -1},
-  right: {x: 1, y: 0},
-};
+/** `isRepeat` is true for each step of a held button after its first. */
+type NudgeHandler = (position: Point, isRepeat: boolean) => void;
 
-export function nudgePosition(
-  position: Point,
-  direction: NudgeDirection,
-  stepMeters: number,
-): Point {
-  const {x, y} = UNIT_VECTORS[direction];
-  return {x: position.x + x * stepMeters, y: position.y + y * stepMeters};
-}
-
-export function NudgePad({
+function NudgeButton({
+  nudge,
   onNudge,
 }: {
-  onNudge: (direction: NudgeDirection) => void;
+  nudge: Nudge;
+  onNudge: NudgeHandler;
 }): ReactElement {
+  const [isHeld, setIsHeld] = useState(false);
+  const applyNudge = useStableCallback((isRepeat: boolean) =>
+    onNudge(nudge.nextPosition, isRepeat),
+  );
+
+  useEffect(() => {
+    if (!isHeld) {
+      return undefined;
+    }
+    const timer = setInterval(() => applyNudge(true), REPEAT_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [applyNudge, isHeld]);
+
+  return (
+    <IconButton
+      variant="filled"
+      icon={nudge.icon}
+      label={nudge.label}
+      style={styles.button}
+      delayLongPress={REPEAT_DELAY_MS}
+      onPress={() => applyNudge(false)}
+      onLongPress={() => {
+        applyNudge(false);
+        setIsHeld(true);
+      }}
+      onPressOut={() => setIsHeld(false)}
+    />
+  );
+}
+
+interface Props {
+  position: Point;
+  stepMeters: number;
+  onNudge: NudgeHandler;
+}
+
+export function NudgePad({position, stepMeters, onNudge}: Props): ReactElement {
+  const nudges = useNudges(position, stepMeters);
   return (
     <View style={styles.pad}>
-      {NUDGE_DIRECTIONS.map(direction => (
-        <IconButton
-          key={direction}
-          variant="filled"
-          icon={`arrow-${direction}`}
-          label={getText(`nudge.${direction}`)}
-          style={styles.button}
-          onPress={() => onNudge(direction)}
-        />
+      {nudges.map(nudge => (
+        <NudgeButton key={nudge.icon} nudge={nudge} onNudge={onNudge} />
       ))}
     </View>
   );

@@ -1,5 +1,6 @@
 import {useMemo} from 'react';
 import type {Size} from '../hooks/useMeasuredSize';
+import {useAxisSign} from './orientation';
 import {fitViewport, type Region, type Viewport} from './viewport';
 
 /** Memoized by value, so that an equal `region` does not redraw the sheet. */
@@ -7,8 +8,9 @@ export function useViewport(
   {width, height}: Size,
   {halfWidth, minY, maxY}: Region,
 ): Viewport {
+  const axisSign = useAxisSign();
   return useMemo(
-    () => fitViewport({width, height}, {halfWidth, minY, maxY}),
-    [width, height, halfWidth, minY, maxY],
+    () => fitViewport({width, height}, {halfWidth, minY, maxY}, axisSign),
+    [width, height, halfWidth, minY, maxY, axisSign],
   );
 }

@@ -1,10 +1,12 @@
 import {
   BACK_BOARDS_Y,
+  clampValue,
   HOG_LINE_Y,
   SHEET_HALF_WIDTH,
   type Point,
 } from 'domain/sheet';
 import type {Size} from '../hooks/useMeasuredSize';
+import type {AxisSign} from './orientation';
 
 /** A part of the sheet that is symmetric about the center line, in meters. */
 export interface Region {
@@ -16,7 +18,9 @@ export interface Region {
 /** Maps sheet meters to the points of a view. */
 export interface Viewport extends Size {
   /** The sheet position at the center of the view. */
-  center: Point;
+  centerX: number;
+  centerY: number;
+  axisSign: AxisSign;
   /** Points per meter. */
   scale: number;
 }
@@ -57,7 +61,11 @@ export function getAspectRatio({halfWidth, minY, maxY}: Region): number {
 }
 
 /** Spare height is given to the hog-line side, where the guards are. */
-export function fitViewport({width, height}: Size, region: Region): Viewport {
+export function fitViewport(
+  {width, height}: Size,
+  region: Region,
+  axisSign: AxisSign,
+): Viewport {
   const scale = Math.min(
     width / (2 * region.halfWidth),
     height / (region.maxY - region.minY),
@@ -69,27 +77,51 @@ export function fitViewport({width, height}: Size, region: Region): Viewport {
     region.minY + halfLength,
     FULL_SHEET_REGION.maxY - halfLength,
   );
-  return {width, height, scale, center: {x: 0, y: centerY}};
+  return {width, height, scale, centerX: 0, centerY, axisSign};
 }
 
-export function convertToScreen(
-  {width, height, center, scale}: Viewport,
-  position: Point,
-): Point {
+export function convertToScreen(viewport: Viewport, position: Point): Point {
   'worklet';
+  const signedScale = viewport.axisSign * viewport.scale;
   return {
-    x: width / 2 + (position.x - center.x) * scale,
-    y: height / 2 - (position.y - center.y) * scale,
+    x: viewport.width / 2 + (position.x - viewport.centerX) * signedScale,
+    y: viewport.height / 2 - (position.y - viewport.centerY) * signedScale,
   };
 }
 
-export function convertToSheet(
-  {width, height, center, scale}: Viewport,
-  point: Point,
+export function convertToSheet(viewport: Viewport, point: Point): Point {
+  'worklet';
+  const signedScale = viewport.axisSign * viewport.scale;
+  return {
+    x: viewport.centerX + (point.x - viewport.width / 2) / signedScale,
+    y: viewport.centerY - (point.y - viewport.height / 2) / signedScale,
+  };
+}
+
+/** The transform that moves a view from the viewport's origin to `position`. */
+export function getTranslation(
+  viewport: Viewport,
+  position: Point,
+): [{translateX: number}, {translateY: number}] {
+  'worklet';
+  const {x, y} = convertToScreen(viewport, position);
+  return [{translateX: x}, {translateY: y}];
+}
+
+/** Where an item grabbed at `grabPosition` is, with its grab offset, for a pointer kept in view. */
+export function getDraggedPosition(
+  viewport: Viewport,
+  initialPosition: Point,
+  grabPosition: Point,
+  pointer: Point,
 ): Point {
   'worklet';
+  const {x, y} = convertToSheet(viewport, {
+    x: clampValue(pointer.x, 0, viewport.width),
+    y: clampValue(pointer.y, 0, viewport.height),
+  });
   return {
-    x: center.x + (point.x - width / 2) / scale,
-    y: center.y - (point.y - height / 2) / scale,
+    x: initialPosition.x + x - grabPosition.x,
+    y: initialPosition.y + y - grabPosition.y,
   };
 }

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {Circle, Polygon} from 'react-native-svg';
+import {Circle, Path, Polygon} from 'react-native-svg';
 import {clampValue, type Point} from 'domain/sheet';
 import {colors} from 'theme';
 import {SvgLabel} from './SvgLabel';
@@ -9,10 +9,11 @@ const RING_GAP = 1.5;
 export interface StoneAnnotations {
   /** 1 for shot rock, and 0 for a stone that does not count. */
   rank: number;
-  /** The screen direction of the rank badge from the stone's center. */
+  /** The screen direction of the first badge from the stone's center. */
   badgeAngle: number;
   isCandidate: boolean;
   isHighlighted: boolean;
+  isProtected?: boolean;
 }
 
 interface Props extends Point, StoneAnnotations {
@@ -47,6 +48,17 @@ function formatStarPoints(center: Point, radius: number): string {
   }).join(' ');
 }
 
+function formatShieldPath({x, y}: Point, radius: number): string {
+  const halfWidth = 0.82 * radius;
+  const shoulderY = y - 0.65 * radius;
+  const controlY = y + 0.6 * radius;
+  return [
+    `M${x} ${y - radius}L${x + halfWidth} ${shoulderY}`,
+    `Q${x + halfWidth} ${controlY} ${x} ${y + radius}`,
+    `Q${x - halfWidth} ${controlY} ${x - halfWidth} ${shoulderY}Z`,
+  ].join('');
+}
+
 /** The rings and badges around a stone, in SVG points. */
 export function StoneMarks({
   x,
@@ -56,11 +68,20 @@ export function StoneMarks({
   badgeAngle,
   isCandidate,
   isHighlighted,
+  isProtected,
 }: Props): ReactElement {
   const badgeRadius = getBadgeRadius(radius);
   const badgeDistance = radius + 0.75 * badgeRadius;
-  const rankCenter = getPolarPoint({x, y}, badgeDistance, badgeAngle);
-  const starAngle = rank > 0 ? badgeAngle - Math.PI / 2 : badgeAngle;
+  // Each badge that is shown takes the next quarter turn.
+  const getBadgeCenter = (badgeIndex: number): Point =>
+    getPolarPoint(
+      {x, y},
+      badgeDistance,
+      badgeAngle - (badgeIndex * Math.PI) / 2,
+    );
+  const rankCenter = getBadgeCenter(0);
+  const starIndex = rank > 0 ? 1 : 0;
+  const shieldIndex = isCandidate ? starIndex + 1 : starIndex;
   return (
     <>
       {isHighlighted && (
@@ -100,10 +121,18 @@ export function StoneMarks({
           />
         </>
       )}
+      {isProtected && (
+        <Path
+          d={formatShieldPath(getBadgeCenter(shieldIndex), 1.15 * badgeRadius)}
+          fill={colors.protectedMark}
+          stroke={colors.text}
+          strokeWidth={0.75}
+        />
+      )}
       {isCandidate && (
         <Polygon
           points={formatStarPoints(
-            getPolarPoint({x, y}, badgeDistance, starAngle),
+            getBadgeCenter(starIndex),
             1.15 * badgeRadius,
           )}
           fill={colors.highlight}

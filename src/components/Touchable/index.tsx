@@ -1,13 +1,15 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, Ref} from 'react';
 import {
   Pressable,
   type PressableProps,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from 'react-native';
 import styles from './styles';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  ref?: Ref<View>;
   style?: StyleProp<ViewStyle>;
 }
 

@@ -1,4 +1,9 @@
-import {createSlice, original, type PayloadAction} from '@reduxjs/toolkit';
+import {
+  createSlice,
+  original,
+  type PayloadAction,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
 import {v4 as createId} from 'uuid';
 import {deleteCall, insertCall, moveCall, updateCall} from 'domain/calls';
 import type {Point} from 'domain/sheet';
@@ -23,6 +28,8 @@ import type {
   SituationRecord,
   StoneColor,
 } from 'domain/types';
+
+export type Snapshot = Pick<SituationRecord, 'stones' | 'calls'>;
 
 interface EditMetadata {
   situationId: string;
@@ -85,6 +92,20 @@ function defineEdit<Payload>(
   };
 }
 
+/** Returns undefined unless `action` was built by defineEdit. */
+export function getEditedSituationId(
+  action: UnknownAction,
+): string | undefined {
+  return (action.meta as EditMetadata | undefined)?.situationId;
+}
+
+function restoreSnapshot(
+  record: SituationRecord,
+  snapshot: Snapshot,
+): SituationRecord {
+  return {...record, ...snapshot};
+}
+
 const initialState: RecordsById = {};
 
 export const {actions: situationActions, reducer: situationsReducer} =
@@ -108,9 +129,11 @@ export const {actions: situationActions, reducer: situationsReducer} =
         (record, {color, position}, id) =>
           addStone(record, {...position, id, color}),
       ),
-      moveStone: defineEdit<{stoneId: string; position: Point}>(
-        (record, {stoneId, position}) => moveStone(record, stoneId, position),
-      ),
+      moveStone: defineEdit<{
+        stoneId: string;
+        position: Point;
+        isRepeat?: boolean;
+      }>((record, {stoneId, position}) => moveStone(record, stoneId, position)),
       toggleCandidate: defineEdit<string>(toggleCandidate),
       deleteStone: defineEdit<string>(deleteStone),
       clearStones: defineEdit<void>(clearStones),
@@ -126,5 +149,8 @@ export const {actions: situationActions, reducer: situationsReducer} =
         (record, {fromIndex, toIndex}) => moveCall(record, fromIndex, toIndex),
       ),
       deleteCall: defineEdit<string>(deleteCall),
+
+      undoEdit: defineEdit<Snapshot>(restoreSnapshot),
+      redoEdit: defineEdit<Snapshot>(restoreSnapshot),
     },
   });

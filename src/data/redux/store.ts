@@ -1,5 +1,4 @@
 import {
-  combineReducers,
   configureStore,
   type Store,
   type ThunkAction,
@@ -9,15 +8,8 @@ import {
 import {persistReducer, persistStore, type PersistState} from 'redux-persist';
 import type {FileSystem} from 'services/types';
 import {createStorageEngine} from '../storage/engine';
-import {settingsReducer} from './settings';
-import {situationsReducer} from './situations';
-import {storageActions, storageStatusReducer} from './storageStatus';
-
-const rootReducer = combineReducers({
-  situations: situationsReducer,
-  settings: settingsReducer,
-  storageStatus: storageStatusReducer,
-});
+import {rootReducer} from './rootReducer';
+import {storageActions} from './storageStatus';
 
 interface ThunkContext {
   flushStorage: () => Promise<void>;

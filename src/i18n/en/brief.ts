@@ -13,6 +13,7 @@ export default {
   text: {
     objective: 'Objective: %{objective}',
     count: 'Count: %{result}',
+    stones: 'Stones, as the skip sees them:',
     nextRock: 'Next rock: %{call}',
     callSheet: 'Call sheet:',
     iceNote: 'Ice note: %{note}',

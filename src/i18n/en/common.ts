@@ -33,6 +33,7 @@ export default {
     objective: 'Objective',
     opponent: 'Opponent',
     endNumber: 'End',
+    nextStoneNumber: 'Next stone number',
     ownScore: 'Our score',
     oppScore: 'Their score',
     ownColor: 'Our stones',
@@ -54,7 +55,12 @@ export default {
     right: 'Move right',
     step: 'Step',
   },
-  units: {decimalSeparator: '.', centimeters: '%{value} cm', meterSymbol: 'm'},
+  units: {
+    decimalSeparator: '.',
+    centimeters: '%{value} cm',
+    meterSymbol: 'm',
+    oneToTen: 'one two three four five six seven eight nine ten',
+  },
   date: {
     justNow: 'Just now',
     minutesAgo: '%{minutes} min ago',

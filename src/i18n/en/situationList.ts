@@ -4,6 +4,13 @@ export default {
   clearSearch: 'Clear search',
   newSituation: 'New situation',
   defaultTitle: 'Situation %{date}',
+  game: 'Game',
+  powerPlay: 'Power play',
+  formation: {
+    center: 'No, center',
+    powerPlayLeft: 'Left',
+    powerPlayRight: 'Right',
+  },
   create: 'Create',
   emptyTitle: 'No situations yet',
   emptyMessage: 'Rebuild an end, call the next rocks and brief your team.',

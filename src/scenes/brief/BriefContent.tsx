@@ -7,8 +7,10 @@ import {Logo} from 'components/Logo';
 import {Section} from 'components/Section';
 import {SituationDiagram} from 'components/SheetDiagram/SituationDiagram';
 import {Text} from 'components/Text';
+import {ThrowerLine} from 'components/ThrowerLine';
 import {calculateCount} from 'domain/count';
 import type {SituationRecord} from 'domain/types';
+import {formatDiscipline, formatGameState} from 'formatters/game';
 import {formatOpponent} from 'formatters/situation';
 import {joinParts} from 'formatters/text';
 import {getText} from 'i18n';
@@ -24,7 +26,11 @@ interface Props {
 /** Also the shared image: a capture needs an opaque view that is not collapsed. */
 export function BriefContent({ref, record}: Props): ReactElement {
   const {situation, stones, calls} = record;
-  const subtitle = joinParts([formatOpponent(situation), situation.objective]);
+  const subtitle = joinParts([
+    formatOpponent(situation),
+    formatDiscipline(situation),
+    situation.objective,
+  ]);
   const iceNote = situation.iceNote.trim();
   return (
     <View ref={ref} collapsable={false} style={styles.content}>
@@ -35,6 +41,9 @@ export function BriefContent({ref, record}: Props): ReactElement {
         {subtitle !== '' && <Text color="muted">{subtitle}</Text>}
       </View>
       <Scoreboard situation={situation} />
+      <Text variant="strong" color="highlight" style={styles.inset}>
+        {formatGameState(situation)}
+      </Text>
 
       <Card style={styles.houseCard}>
         <View style={styles.countRow}>
@@ -44,9 +53,12 @@ export function BriefContent({ref, record}: Props): ReactElement {
       </Card>
 
       <Card isFeatured>
-        <Text variant="overline" color="highlight">
-          {getText('call.nextRock')}
-        </Text>
+        <View style={styles.nextRockHeader}>
+          <Text variant="overline" color="highlight">
+            {getText('call.nextRock')}
+          </Text>
+          <ThrowerLine situation={situation} callIndex={0} />
+        </View>
         {calls.length > 0 ? (
           <CallSummary call={calls[0]} />
         ) : (

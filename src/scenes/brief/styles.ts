@@ -18,14 +18,16 @@ export default StyleSheet.create({
 
   houseCard: {gap: 0, padding: 0, overflow: 'hidden'},
   countRow: {
-    ...layouts.wrappingRow,
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
   },
   diagram: {width: '100%', aspectRatio: 1.08, borderRadius: 0},
 
+  nextRockHeader: {
+    ...layouts.wrappingRow,
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
   callRow: {flexDirection: 'row', gap: spacing.sm},
   callNumber: {flexShrink: 0, minWidth: 20, textAlign: 'center'},
   callTexts: {flex: 1},

@@ -2,7 +2,7 @@ import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {Button} from 'components/Button';
-import {NudgePad, nudgePosition} from 'components/NudgePad';
+import {NudgePad} from 'components/NudgePad';
 import {Field} from 'components/Field';
 import {IconButton} from 'components/IconButton';
 import {SheetDiagram} from 'components/SheetDiagram';
@@ -78,11 +78,7 @@ export function TargetPicker({stones, call, onChange}: Props): ReactElement {
         </View>
       </Field>
       {target ? (
-        <NudgePad
-          onNudge={direction =>
-            onChange(nudgePosition(target, direction, 0.05))
-          }
-        />
+        <NudgePad position={target} stepMeters={0.05} onNudge={onChange} />
       ) : (
         <Button
           icon="crosshairs"

@@ -6,5 +6,6 @@ export default StyleSheet.create({
   tabList: {marginHorizontal: spacing.md, marginBottom: spacing.sm},
   panels: {flex: 1, flexDirection: 'row'},
   panel: {flex: 1},
+  undoButtons: {flexDirection: 'row', gap: spacing.xs},
   hidden: {display: 'none'},
 });

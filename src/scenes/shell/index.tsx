@@ -4,6 +4,7 @@ import {SafeAreaView} from 'react-native-safe-area-context';
 import {Button} from 'components/Button';
 import {MessageScreen} from 'components/MessageScreen';
 import {Note} from 'components/Note';
+import {BoardOrientationContext} from 'components/SheetDiagram/orientation';
 import {getText} from 'i18n';
 import {ErrorBoundary} from './ErrorBoundary';
 import {LaunchScreen} from './LaunchScreen';
@@ -35,7 +36,9 @@ export function Shell({onRetryLoad, children}: Props): ReactElement {
         <LaunchScreen progress={viewModel.loadProgress} />
       )}
       {viewModel.loadStatus === 'loaded' && (
-        <ErrorBoundary>{children}</ErrorBoundary>
+        <BoardOrientationContext value={viewModel.boardOrientation}>
+          <ErrorBoundary>{children}</ErrorBoundary>
+        </BoardOrientationContext>
       )}
       {viewModel.loadStatus === 'failed' && (
         <MessageScreen

@@ -4,9 +4,11 @@ import {useToast} from 'components/Toast';
 import {useAppDispatch, useAppSelector} from 'data/redux/hooks';
 import {selectLoadStatus, type LoadStatus} from 'data/redux/selectors';
 import {flushWrites} from 'data/redux/store';
+import type {BoardOrientation} from 'domain/types';
 import {getText} from 'i18n';
 
 interface ShellViewModel {
+  boardOrientation: BoardOrientation;
   loadStatus: LoadStatus;
   loadProgress: number;
   hasSaveFailed: boolean;
@@ -16,6 +18,9 @@ interface ShellViewModel {
 export function useShellViewModel(): ShellViewModel {
   const dispatch = useAppDispatch();
   const showToast = useToast();
+  const boardOrientation = useAppSelector(
+    state => state.settings.boardOrientation,
+  );
   const loadStatus = useAppSelector(selectLoadStatus);
   const loadProgress = useAppSelector(
     state => state.storageStatus.loadProgress,
@@ -41,6 +46,7 @@ export function useShellViewModel(): ShellViewModel {
   }, [showToast, writeFailure]);
 
   return {
+    boardOrientation,
     loadStatus,
     loadProgress,
     hasSaveFailed: writeFailure === 'failed',

@@ -1,6 +1,7 @@
 import type {Services} from '../types';
 import {deviceBackButton} from './backButton';
 import {createDeviceFileSystem} from './fileSystem';
+import {deviceHaptics} from './haptics';
 import {deviceImageCapture} from './imageCapture';
 import {createDeviceSharing} from './sharing';
 
@@ -10,5 +11,6 @@ export function createDeviceServices(): Services {
     imageCapture: deviceImageCapture,
     sharing: createDeviceSharing(),
     backButton: deviceBackButton,
+    haptics: deviceHaptics,
   };
 }

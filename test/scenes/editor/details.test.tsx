@@ -90,3 +90,22 @@ test('a stepper button is disabled at its limit', async () => {
     screen.getByRole('button', {name: 'Increase: Our score'}),
   ).toBeDisabled();
 });
+
+test.each([
+  ['fourPlayer', '13', 13],
+  ['fourPlayer', '', null],
+  ['mixedDoubles', '11', 3],
+] as const)(
+  'in %s, the next stone number "%s" replaces 3 with %s',
+  async (discipline, text, expectedNumber) => {
+    const {fileSystem} = await renderEditor(
+      {discipline, nextStoneNumber: 3},
+      'Details',
+    );
+
+    enterText('Next stone number', text);
+
+    const [{situation}] = await readSavedRecords(fileSystem);
+    expect(situation.nextStoneNumber).toBe(expectedNumber);
+  },
+);

@@ -6,10 +6,12 @@ import {Icon} from 'components/Icon';
 import {IconButton} from 'components/IconButton';
 import {StoneGlyph} from 'components/Stone/StoneGlyph';
 import {Text} from 'components/Text';
+import {ThrowerLine} from 'components/ThrowerLine';
 import {Touchable, type TouchableProps} from 'components/Touchable';
 import type {Call, SituationRecord} from 'domain/types';
 import {formatCallLabel, formatCallName} from 'formatters/call';
 import {getText} from 'i18n';
+import {useServices} from 'services/context';
 import {NextRockCard} from './NextRockCard';
 import styles from './styles';
 import type {CallsViewModel} from './useCallsViewModel';
@@ -21,8 +23,14 @@ interface Props {
 }
 
 export function CallItem({record, call, viewModel}: Props): ReactElement {
-  const startDrag = useReorderableDrag();
+  const {haptics} = useServices();
+  const startListDrag = useReorderableDrag();
   const callNumber = call.order + 1;
+
+  function startDrag(): void {
+    haptics.playImpact();
+    startListDrag();
+  }
 
   const editProps: TouchableProps = {
     'aria-label': formatCallLabel(call),
@@ -61,6 +69,7 @@ export function CallItem({record, call, viewModel}: Props): ReactElement {
         </Text>
         <StoneGlyph color={call.thrower} />
         <View style={styles.texts}>
+          <ThrowerLine situation={record.situation} callIndex={call.order} />
           <Text variant="strong">{formatCallName(call)}</Text>
           <Text variant="caption" color="muted" numberOfLines={2}>
             {call.purpose}

@@ -4,6 +4,7 @@ import {CallSummary} from 'components/CallSummary';
 import {Card} from 'components/Card';
 import {SituationDiagram} from 'components/SheetDiagram/SituationDiagram';
 import {Text} from 'components/Text';
+import {ThrowerLine} from 'components/ThrowerLine';
 import {Touchable, type TouchableProps} from 'components/Touchable';
 import type {SituationRecord} from 'domain/types';
 import {getText} from 'i18n';
@@ -23,10 +24,12 @@ export function NextRockCard({
   return (
     <Card isFeatured testID="next-rock-card" style={styles.card}>
       <View style={styles.cardHeader}>
-        <Text
-          variant="overline"
-          color="highlight"
-          style={styles.texts}>{`1 · ${getText('call.nextRock')}`}</Text>
+        <View style={styles.texts}>
+          <Text
+            variant="overline"
+            color="highlight">{`1 · ${getText('call.nextRock')}`}</Text>
+          <ThrowerLine situation={record.situation} callIndex={0} />
+        </View>
         {controls}
       </View>
       <Touchable style={styles.cardBody} {...editProps}>

@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {View} from 'react-native';
 import ReorderableList from 'react-native-reorderable-list';
 import {ActionMenu} from 'components/ActionMenu';
 import {Button} from 'components/Button';
@@ -6,10 +7,12 @@ import {EmptyState} from 'components/EmptyState';
 import {Footer} from 'components/Footer';
 import {Note} from 'components/Note';
 import {ScrollArea} from 'components/ScrollArea';
-import {MAX_CALL_COUNT} from 'domain/limits';
+
 import type {SituationRecord} from 'domain/types';
 import {formatCallName} from 'formatters/call';
 import {getText} from 'i18n';
+import {useScreenLayout} from 'theme';
+import {UndoButtons} from '../UndoButtons';
 import {CallItem} from './CallItem';
 import styles from './styles';
 import {useCallsViewModel} from './useCallsViewModel';
@@ -17,6 +20,7 @@ import {useCallsViewModel} from './useCallsViewModel';
 export function CallsTab({record}: {record: SituationRecord}): ReactElement {
   const viewModel = useCallsViewModel(record);
   const {menuCall} = viewModel;
+  const {isSplit} = useScreenLayout();
   return (
     <>
       {record.calls.length === 0 ? (
@@ -41,16 +45,18 @@ export function CallsTab({record}: {record: SituationRecord}): ReactElement {
         />
       )}
       <Footer>
-        {!viewModel.canAddCall && (
-          <Note text={getText('call.limitReached', {max: MAX_CALL_COUNT})} />
-        )}
-        <Button
-          variant="primary"
-          icon="plus"
-          label={getText('call.add')}
-          disabled={!viewModel.canAddCall}
-          onPress={viewModel.addCall}
-        />
+        {viewModel.hint !== null && <Note text={viewModel.hint} />}
+        <View style={styles.footerRow}>
+          <Button
+            style={styles.addButton}
+            variant="primary"
+            icon="plus"
+            label={getText('call.add')}
+            disabled={!viewModel.canAddCall}
+            onPress={viewModel.addCall}
+          />
+          {!isSplit && <UndoButtons situationId={record.situation.id} />}
+        </View>
       </Footer>
       {menuCall && (
         <ActionMenu

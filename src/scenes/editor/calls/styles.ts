@@ -6,6 +6,8 @@ export default StyleSheet.create({
   listContent: {paddingHorizontal: spacing.md},
   texts: {flex: 1},
   dragHandle: layouts.centered,
+  footerRow: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  addButton: {flexGrow: 1},
 
   // Items have margins, because the list computes drag offsets without gaps.
   card: {gap: 0, marginBottom: spacing.sm, paddingTop: spacing.xs},

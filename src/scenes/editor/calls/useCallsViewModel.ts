@@ -4,12 +4,19 @@ import type {MenuItem} from 'components/ActionMenu';
 import {useAppDispatch} from 'data/redux/hooks';
 import {situationActions} from 'data/redux/situations';
 import {canAddCall} from 'domain/calls';
+import {MAX_CALL_COUNT} from 'domain/limits';
+import {
+  hasFirstCallOutOfTurn,
+  hasMoreCallsThanStones,
+} from 'domain/setupChecks';
 import type {Call, SituationRecord} from 'domain/types';
 import {getText} from 'i18n';
+import {useServices} from 'services/context';
 import type {Navigation} from '../../routes';
 
 export interface CallsViewModel {
   canAddCall: boolean;
+  hint: string | null;
   menuCall: Call | null;
   addCall: () => void;
   editCall: (call: Call) => void;
@@ -19,10 +26,21 @@ export interface CallsViewModel {
   closeMenu: () => void;
 }
 
+function getHint(record: SituationRecord): string | null {
+  if (!canAddCall(record)) {
+    return getText('call.limitReached', {max: MAX_CALL_COUNT});
+  }
+  if (hasFirstCallOutOfTurn(record)) {
+    return getText('calls.outOfTurn');
+  }
+  return hasMoreCallsThanStones(record) ? getText('calls.tooManyCalls') : null;
+}
+
 export function useCallsViewModel(record: SituationRecord): CallsViewModel {
   const situationId = record.situation.id;
   const dispatch = useAppDispatch();
   const navigation = useNavigation<Navigation>();
+  const {haptics} = useServices();
   const [menuCall, setMenuCall] = useState<Call | null>(null);
 
   function editCall(call: Call): void {
@@ -31,6 +49,7 @@ export function useCallsViewModel(record: SituationRecord): CallsViewModel {
 
   function moveCall(fromIndex: number, toIndex: number): void {
     dispatch(situationActions.moveCall(situationId, {fromIndex, toIndex}));
+    haptics.playImpact();
   }
 
   function createMenuItems(call: Call): MenuItem[] {
@@ -64,6 +83,7 @@ export function useCallsViewModel(record: SituationRecord): CallsViewModel {
 
   return {
     canAddCall: canAddCall(record),
+    hint: getHint(record),
     menuCall,
     addCall: () => navigation.navigate('CallForm', {situationId}),
     editCall,

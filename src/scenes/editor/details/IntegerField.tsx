@@ -7,32 +7,62 @@ import {parseInteger} from 'domain/fieldSchemas';
 import {INTEGER_RANGES, type IntegerFieldName} from 'domain/limits';
 import {getText} from 'i18n';
 import styles from './styles';
-import type {FieldBinding} from './useDetailsViewModel';
 import {useFieldDraft} from './useFieldDraft';
+
+interface Props {
+  fieldName: IntegerFieldName;
+  value: number | null;
+  /** Lowers the field's own maximum. */
+  max?: number;
+  onChange: (value: number) => void;
+  /** Makes the field optional. */
+  onClear?: () => void;
+}
 
 export function IntegerField({
   fieldName,
   value,
+  max = INTEGER_RANGES[fieldName].max,
   onChange,
-}: FieldBinding<IntegerFieldName>): ReactElement {
+  onClear,
+}: Props): ReactElement {
   const {draftText, initialValue, setDraftText, clearDraft} =
     useFieldDraft(value);
-  const {min, max} = INTEGER_RANGES[fieldName];
+  const {min} = INTEGER_RANGES[fieldName];
   const label = getText(`fields.${fieldName}`);
-  const isInvalid =
-    draftText !== null && parseInteger(fieldName, draftText) === null;
+
+  /** Returns undefined for invalid text, and null for an emptied optional field. */
+  function parseText(text: string): number | null | undefined {
+    if (onClear && text.trim() === '') {
+      return null;
+    }
+    const integer = parseInteger(fieldName, text);
+    return integer !== null && integer <= max ? integer : undefined;
+  }
+
+  function storeValue(nextValue: number | null): void {
+    if (nextValue === null) {
+      onClear?.();
+    } else {
+      onChange(nextValue);
+    }
+  }
 
   function handleChangeText(text: string): void {
     setDraftText(text);
+    const parsedValue = parseText(text);
     // Otherwise typing 45 would store 4.
-    onChange(parseInteger(fieldName, text) ?? initialValue);
+    storeValue(parsedValue === undefined ? initialValue : parsedValue);
   }
 
   function applyStep(step: number): void {
     clearDraft();
-    onChange(value + step);
+    const nextValue = value === null ? min : value + step;
+    storeValue(nextValue < min ? null : nextValue);
   }
 
+  const isInvalid = draftText !== null && parseText(draftText) === undefined;
+  const canDecrease = value !== null && (value > min || onClear !== undefined);
   return (
     <Field
       label={label}
@@ -42,14 +72,15 @@ export function IntegerField({
         <IconButton
           icon="minus"
           label={getText('fields.decrease', {label})}
-          disabled={value <= min}
+          disabled={!canDecrease}
           onPress={() => applyStep(-1)}
         />
         <TextInput
           selectTextOnFocus
           aria-label={label}
           keyboardType="number-pad"
-          value={draftText ?? String(value)}
+          placeholder="–"
+          value={draftText ?? String(value ?? '')}
           style={styles.stepperInput}
           onChangeText={handleChangeText}
           onBlur={clearDraft}
@@ -57,7 +88,7 @@ export function IntegerField({
         <IconButton
           icon="plus"
           label={getText('fields.increase', {label})}
-          disabled={value >= max}
+          disabled={value === max}
           onPress={() => applyStep(1)}
         />
       </View>

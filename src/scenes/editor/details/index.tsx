@@ -1,12 +1,17 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
+import {Note} from 'components/Note';
 import {ScrollArea} from 'components/ScrollArea';
 import {Section} from 'components/Section';
 import {
   createTeamSegments,
   SegmentedField,
 } from 'components/SegmentedControl/SegmentedField';
-import type {Hammer, Situation} from 'domain/types';
+import {STONES_PER_END} from 'domain/game';
+import {hasUntiedExtraEnd} from 'domain/setupChecks';
+import {SCHEDULED_END_COUNTS, type Hammer, type Situation} from 'domain/types';
+import {formatDiscipline} from 'formatters/game';
+import {joinParts} from 'formatters/text';
 import {getText} from 'i18n';
 import {AutosavedTextField} from './AutosavedTextField';
 import {IntegerField} from './IntegerField';
@@ -15,6 +20,7 @@ import {useDetailsViewModel} from './useDetailsViewModel';
 
 export function DetailsTab({situation}: {situation: Situation}): ReactElement {
   const {bindField} = useDetailsViewModel(situation);
+  const nextStoneBinding = bindField('nextStoneNumber');
   return (
     <ScrollArea contentContainerStyle={styles.content}>
       <Section title={getText('details.situation')}>
@@ -23,9 +29,18 @@ export function DetailsTab({situation}: {situation: Situation}): ReactElement {
         <AutosavedTextField {...bindField('opponent')} autoCapitalize="words" />
       </Section>
 
-      <Section title={getText('details.scoreboard')}>
+      <Section
+        title={joinParts([
+          getText('details.scoreboard'),
+          formatDiscipline(situation),
+        ])}>
         <View style={styles.fieldRow}>
           <IntegerField {...bindField('endNumber')} />
+          <IntegerField
+            {...nextStoneBinding}
+            max={STONES_PER_END[situation.discipline]}
+            onClear={() => nextStoneBinding.onChange(null)}
+          />
         </View>
         <View style={styles.fieldRow}>
           <IntegerField {...bindField('ownScore')} />
@@ -44,6 +59,17 @@ export function DetailsTab({situation}: {situation: Situation}): ReactElement {
             {value: 'unknown', label: getText('details.unknownHammer')},
           ]}
         />
+        <SegmentedField
+          {...bindField('scheduledEndCount')}
+          label={getText('details.gameLength')}
+          segments={SCHEDULED_END_COUNTS.map(value => ({
+            value,
+            label: getText('details.endCount', {number: value}),
+          }))}
+        />
+        {hasUntiedExtraEnd(situation) && (
+          <Note text={getText('details.untiedExtraEnd')} />
+        )}
       </Section>
 
       <Section title={getText('details.ice')}>

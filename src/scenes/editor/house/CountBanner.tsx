@@ -5,25 +5,30 @@ import {CountHeadline} from 'components/CountHeadline';
 import {useMeasuredSize} from 'components/hooks/useMeasuredSize';
 import {Text} from 'components/Text';
 import type {CountResult} from 'domain/count';
-import type {Situation} from 'domain/types';
+import type {SituationRecord} from 'domain/types';
 import {formatEndAndScore, formatHammer} from 'formatters/situation';
 import {getText} from 'i18n';
+import {useLiveCount} from './board/useLiveCount';
+import type {StoneDrag} from './board/useStoneDrag';
 import styles from './styles';
 
 interface Props {
-  situation: Situation;
+  record: SituationRecord;
   count: CountResult;
+  drag: StoneDrag;
 }
 
 // The banner is clipped to the headline's height, so the items that a long
 // headline pushes onto a second row are hidden and the board does not move.
-export function CountBanner({situation, count}: Props): ReactElement {
+export function CountBanner({record, count, drag}: Props): ReactElement {
+  const {situation, stones} = record;
+  const liveCount = useLiveCount(stones, drag.dragState);
   const [headlineSize, handleHeadlineLayout] = useMeasuredSize();
   return (
     <View style={[styles.banner, {height: headlineSize?.height}]}>
       <View style={styles.bannerItems}>
         <View style={styles.headline} onLayout={handleHeadlineLayout}>
-          <CountHeadline count={count} />
+          <CountHeadline count={liveCount ?? count} />
         </View>
         <Text variant="label" color="muted">
           {formatEndAndScore(situation)}

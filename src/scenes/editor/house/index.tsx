@@ -2,16 +2,17 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {ActionMenu} from 'components/ActionMenu';
 import {ConfirmDialog} from 'components/Dialog/ConfirmDialog';
-import {IconButton} from 'components/IconButton';
+import {Note} from 'components/Note';
 import {ScrollArea} from 'components/ScrollArea';
-import {SheetFrame} from 'components/SheetDiagram/SheetFrame';
-import {FULL_SHEET_REGION} from 'components/SheetDiagram/viewport';
 import {Text} from 'components/Text';
-import {countRemainingStones, NEW_STONE_POSITION} from 'domain/stones';
+import {ThrowerLine} from 'components/ThrowerLine';
+import {countRemainingStones} from 'domain/stones';
 import {STONE_COLORS, type SituationRecord} from 'domain/types';
 import {getText} from 'i18n';
+import {UndoButtons} from '../UndoButtons';
 import {AddStoneButton} from './AddStoneButton';
 import {Board} from './board';
+import {BoardControls} from './BoardControls';
 import {CountBanner} from './CountBanner';
 import {NudgePanel} from './nudge-panel';
 import styles from './styles';
@@ -23,51 +24,43 @@ interface Props {
 }
 
 export function HouseTab({record, isVisible}: Props): ReactElement {
+  const {situation, stones} = record;
   const viewModel = useHouseViewModel(record, isVisible);
-  const {count, selectedStone, menuStone, stoneActions} = viewModel;
+  const {selectedStone, menuStone, stoneActions, ruleHint} = viewModel;
   return (
     <ScrollArea contentContainerStyle={styles.content}>
-      <CountBanner situation={record.situation} count={count} />
+      <View>
+        <CountBanner
+          record={record}
+          count={viewModel.count}
+          drag={viewModel.drag}
+        />
+        <View style={styles.gameRow}>
+          <ThrowerLine situation={situation} callIndex={0} />
+          {ruleHint && <Note {...ruleHint} />}
+        </View>
+      </View>
 
-      <View style={styles.boardArea}>
-        <SheetFrame
-          testID="board"
-          region={FULL_SHEET_REGION}
-          style={styles.boardFrame}>
-          {viewport => (
-            <Board
-              viewport={viewport}
-              stones={record.stones}
-              lyingStoneIds={count.lyingStoneIds}
-              selectedStoneId={selectedStone?.id}
-              actions={stoneActions}
-            />
-          )}
-        </SheetFrame>
-        {record.stones.length === 0 && (
+      <View
+        ref={viewModel.boardRef}
+        testID="board"
+        style={styles.boardFrame}
+        onLayout={viewModel.handleBoardLayout}>
+        {viewModel.isBoardMeasured && (
+          <Board stones={stones} viewModel={viewModel} />
+        )}
+        {stones.length === 0 && (
           <View pointerEvents="none" style={styles.hint}>
             <Text variant="label" isCentered>
               {getText('house.emptyHint')}
             </Text>
           </View>
         )}
-        <View style={styles.leftControls}>
-          <IconButton
-            variant="filled"
-            icon="delete-sweep-outline"
-            label={getText('house.clear')}
-            disabled={record.stones.length === 0}
-            onPress={viewModel.requestClear}
-          />
-        </View>
+        <BoardControls hasStones={stones.length > 0} viewModel={viewModel} />
       </View>
 
       {selectedStone && (
-        <NudgePanel
-          key={selectedStone.id}
-          stone={selectedStone}
-          actions={stoneActions}
-        />
+        <NudgePanel stone={selectedStone} actions={stoneActions} />
       )}
 
       <View style={styles.toolbar}>
@@ -76,9 +69,10 @@ export function HouseTab({record, isVisible}: Props): ReactElement {
             key={color}
             color={color}
             remainingCount={countRemainingStones(record, color)}
-            onPress={() => stoneActions.addStone(color, NEW_STONE_POSITION)}
+            viewModel={viewModel}
           />
         ))}
+        <UndoButtons situationId={situation.id} />
       </View>
 
       {menuStone && (

@@ -14,11 +14,22 @@ export default StyleSheet.create({
   },
   headline: {flexGrow: 1, maxWidth: '100%'},
 
-  boardArea: {flexGrow: 1, minHeight: 160},
-  boardFrame: layouts.cover,
+  gameRow: {
+    ...layouts.wrappingRow,
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    paddingHorizontal: spacing.xs,
+  },
+
+  boardFrame: {
+    flexGrow: 1,
+    minHeight: 144,
+    backgroundColor: colors.card,
+    borderRadius: radii.lg,
+    overflow: 'hidden',
+  },
   hint: {
-    position: 'absolute',
-    top: '12%',
+    marginVertical: spacing.xxxl,
     alignSelf: 'center',
     maxWidth: 200,
     paddingHorizontal: spacing.md,
@@ -26,15 +37,27 @@ export default StyleSheet.create({
     backgroundColor: colors.ink,
     borderRadius: radii.md,
   },
-  leftControls: {position: 'absolute', left: 6, bottom: 6},
+  boardControls: {
+    position: 'absolute',
+    left: 5,
+    right: 5,
+    bottom: 5,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+  },
+  // The buttons avoid the ice in play: beside the full sheet, or behind a zoomed house.
+  controlColumn: {gap: 5},
+  controlRow: {flexDirection: 'row', gap: 5},
 
-  toolbar: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
+  toolbar: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs},
+  addButtonSlot: {flexGrow: 1},
   addButton: {
     ...surfaces.control,
     ...layouts.row,
     flexGrow: 1,
     justifyContent: 'center',
-    gap: 6,
+    gap: 5,
     minHeight: sizes.field,
     paddingHorizontal: spacing.xs,
   },

@@ -3,13 +3,13 @@ import type {MenuItem} from 'components/ActionMenu';
 import {useAppDispatch} from 'data/redux/hooks';
 import {situationActions} from 'data/redux/situations';
 import type {Point} from 'domain/sheet';
-import type {Stone, StoneColor} from 'domain/types';
+import type {SheetStone, Stone, StoneColor} from 'domain/types';
 import {getText} from 'i18n';
 
 export interface StoneActions {
   addStone: (color: StoneColor, position: Point) => void;
-  moveStone: (stoneId: string, position: Point) => void;
-  selectStone: (stoneId: string | null) => void;
+  moveStone: (stoneId: string, position: Point, isRepeat?: boolean) => void;
+  selectStone: (stone: SheetStone | null) => void;
   openMenu: (stoneId: string) => void;
   /** Shared by the long-press menu, the nudge panel and the screen reader. */
   createMenuItems: (stone: Stone) => MenuItem[];
@@ -28,8 +28,14 @@ export function useStoneActions(
       openMenu,
       addStone: (color, position) =>
         dispatch(situationActions.addStone(situationId, {color, position})),
-      moveStone: (stoneId, position) =>
-        dispatch(situationActions.moveStone(situationId, {stoneId, position})),
+      moveStone: (stoneId, position, isRepeat) =>
+        dispatch(
+          situationActions.moveStone(situationId, {
+            stoneId,
+            position,
+            isRepeat,
+          }),
+        ),
       createMenuItems: stone => [
         {
           icon: stone.candidate ? 'star' : 'star-outline',

@@ -7,7 +7,9 @@ import {
   SegmentedField,
 } from 'components/SegmentedControl/SegmentedField';
 import {TextField} from 'components/TextField';
+import {DOUBLES_FORMATIONS} from 'domain/doublesSetup';
 import type {NewSituationFields} from 'domain/situation';
+import {DISCIPLINES} from 'domain/types';
 import {getText} from 'i18n';
 import {useNewSituationViewModel} from './useNewSituationViewModel';
 
@@ -16,8 +18,15 @@ interface FormProps {
 }
 
 function NewSituationForm({onCreate}: FormProps): ReactElement {
-  const {fields, titleError, opponentError, updateFields, submitForm} =
-    useNewSituationViewModel(onCreate);
+  const {
+    fields,
+    titleError,
+    opponentError,
+    updateFields,
+    setDiscipline,
+    submitForm,
+  } = useNewSituationViewModel(onCreate);
+  const {doublesSetup} = fields;
   const opponentInputRef = useRef<TextInput>(null);
   return (
     <BottomSheetBody
@@ -51,6 +60,38 @@ function NewSituationForm({onCreate}: FormProps): ReactElement {
         value={fields.ownColor}
         onChange={ownColor => updateFields({ownColor})}
       />
+      <SegmentedField
+        label={getText('situationList.game')}
+        segments={DISCIPLINES.map(value => ({
+          value,
+          label: getText(`game.discipline.${value}`),
+        }))}
+        value={doublesSetup ? 'mixedDoubles' : 'fourPlayer'}
+        onChange={setDiscipline}
+      />
+      {doublesSetup && (
+        <>
+          <SegmentedField
+            label={getText('fields.hammer')}
+            segments={createTeamSegments()}
+            value={doublesSetup.hammer}
+            onChange={hammer =>
+              updateFields({doublesSetup: {...doublesSetup, hammer}})
+            }
+          />
+          <SegmentedField
+            label={getText('situationList.powerPlay')}
+            segments={DOUBLES_FORMATIONS.map(value => ({
+              value,
+              label: getText(`situationList.formation.${value}`),
+            }))}
+            value={doublesSetup.formation}
+            onChange={formation =>
+              updateFields({doublesSetup: {...doublesSetup, formation}})
+            }
+          />
+        </>
+      )}
     </BottomSheetBody>
   );
 }

@@ -3,6 +3,7 @@ import {useAppSelector} from 'data/redux/hooks';
 import {selectLastOpenedRecord} from 'data/redux/selectors';
 import {validateText, type TextFieldError} from 'domain/fieldSchemas';
 import type {NewSituationFields} from 'domain/situation';
+import type {Discipline} from 'domain/types';
 import {formatDateAndTime} from 'formatters/date';
 import {getText} from 'i18n';
 
@@ -11,6 +12,7 @@ interface NewSituationViewModel {
   titleError: TextFieldError | null;
   opponentError: TextFieldError | null;
   updateFields: (changes: Partial<NewSituationFields>) => void;
+  setDiscipline: (discipline: Discipline) => void;
   submitForm: () => void;
 }
 
@@ -33,6 +35,16 @@ export function useNewSituationViewModel(
     titleError,
     opponentError,
     updateFields: changes => setFields(current => ({...current, ...changes})),
+    setDiscipline: discipline => {
+      const doublesSetup = fields.doublesSetup ?? {
+        hammer: fields.ownColor,
+        formation: 'center',
+      };
+      setFields({
+        ...fields,
+        doublesSetup: discipline === 'mixedDoubles' ? doublesSetup : undefined,
+      });
+    },
     submitForm: () => {
       if (!titleError && !opponentError) {
         onCreate({

@@ -2,58 +2,85 @@ import {memo, type ReactElement} from 'react';
 import Animated, {
   useAnimatedStyle,
   useDerivedValue,
-  type SharedValue,
 } from 'react-native-reanimated';
-import {convertToScreen, type Viewport} from 'components/SheetDiagram/viewport';
+import {getAccessibilityActionProps} from 'components/accessibility';
+import {FINE_STEP_METERS, useNudges} from 'components/NudgePad/useNudges';
+import {getTranslation} from 'components/SheetDiagram/viewport';
+import {StoneSprite} from 'components/Stone/StoneSprite';
+import stoneStyles from 'components/Stone/styles';
 import {isInPlay} from 'domain/sheet';
-import type {SheetStone, Stone} from 'domain/types';
+import type {Stone} from 'domain/types';
 import {formatStoneLabel} from 'formatters/stone';
+import {getText} from 'i18n';
 import type {StoneActions} from '../useStoneActions';
-import {StoneSprite} from './StoneSprite';
-import styles from './styles';
-import {useStoneAccessibility} from './useStoneAccessibility';
+import type {DragLayerProps} from './DragLayer';
 
-interface Props {
+const DRAG_ORIGIN_OPACITY = 0.25;
+
+interface Props extends DragLayerProps {
   stone: Stone;
-  viewport: Viewport;
-  liveStones: SharedValue<SheetStone[]>;
   rank: number;
   badgeAngle: number;
   isSelected: boolean;
+  isProtected: boolean;
   actions: StoneActions;
 }
 
 export const BoardStone = memo(function BoardStone({
   stone,
-  viewport,
-  liveStones,
+  scale,
+  liveViewport,
+  dragState,
   rank,
   badgeAngle,
   isSelected,
+  isProtected,
   actions,
 }: Props): ReactElement {
-  const position = useDerivedValue(
-    () => liveStones.get().find(({id}) => id === stone.id) ?? stone,
+  // Derived, so that the style is not recomputed on each frame of a drag.
+  const isDragged = useDerivedValue(
+    () => dragState.get()?.stone.id === stone.id,
   );
-  const animatedStyle = useAnimatedStyle(() => {
-    const {x, y} = convertToScreen(viewport, position.get());
-    return {transform: [{translateX: x}, {translateY: y}]};
-  });
+  const animatedStyle = useAnimatedStyle(() => ({
+    opacity: isDragged.get() ? DRAG_ORIGIN_OPACITY : 1,
+    transform: [
+      ...getTranslation(liveViewport.get(), stone),
+      {scale: liveViewport.get().scale / scale},
+    ],
+  }));
+
+  const nudges = useNudges(stone, FINE_STEP_METERS);
+  const accessibilityActionProps = getAccessibilityActionProps([
+    {
+      name: 'activate',
+      label: getText('house.select'),
+      onPress: () => actions.selectStone(stone),
+    },
+    ...nudges.map(({label, nextPosition}) => ({
+      label,
+      onPress: () => actions.moveStone(stone.id, nextPosition),
+    })),
+    ...actions.createMenuItems(stone),
+  ]);
+
   return (
     <Animated.View
       accessible
       role="button"
-      aria-label={formatStoneLabel(stone, rank)}
+      aria-label={formatStoneLabel(stone, rank, isProtected)}
       aria-selected={isSelected}
-      style={[styles.stone, animatedStyle]}
-      {...useStoneAccessibility(stone, actions)}>
+      style={[stoneStyles.anchor, animatedStyle]}
+      // On iOS a VoiceOver double tap calls this instead of the "activate" action.
+      onAccessibilityTap={() => actions.selectStone(stone)}
+      {...accessibilityActionProps}>
       <StoneSprite
         color={stone.color}
-        scale={viewport.scale}
+        scale={scale}
         isOutOfPlay={!isInPlay(stone)}
         annotations={{
           rank,
           badgeAngle,
+          isProtected,
           isCandidate: stone.candidate,
           isHighlighted: isSelected,
         }}

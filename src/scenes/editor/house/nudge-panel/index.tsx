@@ -3,18 +3,18 @@ import {View} from 'react-native';
 import {Card} from 'components/Card';
 import {useAnnouncement} from 'components/hooks/useAnnouncement';
 import {IconButton} from 'components/IconButton';
-import {NudgePad, nudgePosition} from 'components/NudgePad';
+import {NudgePad} from 'components/NudgePad';
+import {FINE_STEP_METERS} from 'components/NudgePad/useNudges';
 import {SegmentedControl} from 'components/SegmentedControl';
 import {StoneGlyph} from 'components/Stone/StoneGlyph';
 import {Text} from 'components/Text';
 import type {Stone} from 'domain/types';
-import {formatButtonDistance} from 'formatters/stone';
+import {formatButtonDistance, formatZone} from 'formatters/stone';
 import {getText} from 'i18n';
 import type {StoneActions} from '../useStoneActions';
 import {CoordinateField} from './CoordinateField';
 import styles from './styles';
 
-export const FINE_STEP_METERS = 0.05;
 const COARSE_STEP_METERS = 0.2;
 
 interface Props {
@@ -31,7 +31,7 @@ export function NudgePanel({stone, actions}: Props): ReactElement {
         <View accessible style={styles.description}>
           <StoneGlyph color={stone.color} size={26} />
           <View style={styles.texts}>
-            <Text variant="strong">{getText(`stone.${stone.color}`)}</Text>
+            <Text variant="strong">{formatZone(stone)}</Text>
             <Text variant="caption" color="muted">
               {formatButtonDistance(stone)}
             </Text>
@@ -49,11 +49,10 @@ export function NudgePanel({stone, actions}: Props): ReactElement {
 
       <View style={styles.row}>
         <NudgePad
-          onNudge={direction =>
-            actions.moveStone(
-              stone.id,
-              nudgePosition(stone, direction, stepMeters),
-            )
+          position={stone}
+          stepMeters={stepMeters}
+          onNudge={(position, isRepeat) =>
+            actions.moveStone(stone.id, position, isRepeat)
           }
         />
         <SegmentedControl
@@ -68,7 +67,7 @@ export function NudgePanel({stone, actions}: Props): ReactElement {
         />
       </View>
 
-      <View style={styles.row}>
+      <View key={stone.id} style={styles.row}>
         <CoordinateField
           label={getText('house.offCenter')}
           value={stone.x}

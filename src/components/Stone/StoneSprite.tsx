@@ -1,21 +1,17 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import Svg, {G} from 'react-native-svg';
-import {
-  getMarksExtent,
-  StoneMarks,
-  type StoneAnnotations,
-} from 'components/Stone/StoneMarks';
-import {StoneShape} from 'components/Stone/StoneShape';
-import {SvgLabel} from 'components/Stone/SvgLabel';
 import {STONE_RADIUS} from 'domain/sheet';
 import type {StoneColor} from 'domain/types';
 import {getText} from 'i18n';
-import {colors, opacities} from 'theme';
+import {opacities} from 'theme';
+import {Text} from '../Text';
+import {getMarksExtent, StoneMarks, type StoneAnnotations} from './StoneMarks';
+import {StoneShape} from './StoneShape';
 import styles from './styles';
 
-const CAPTION_FONT_SIZE = 10;
-const CAPTION_HALF_WIDTH = 32;
+/** The caption is part of the diagram, where larger text would hide stones. */
+const MAX_CAPTION_FONT_SCALE = 1.4;
 
 interface Props {
   color: StoneColor;
@@ -25,7 +21,7 @@ interface Props {
   annotations?: StoneAnnotations;
 }
 
-/** One stone with its marks, centered in its parent. */
+/** One stone with its marks in its own Svg, centered in its parent. */
 export function StoneSprite({
   color,
   scale,
@@ -33,9 +29,7 @@ export function StoneSprite({
   annotations,
 }: Props): ReactElement {
   const radius = STONE_RADIUS * scale;
-  const extent = Math.ceil(
-    Math.max(getMarksExtent(radius), isOutOfPlay ? CAPTION_HALF_WIDTH : 0),
-  );
+  const extent = Math.ceil(getMarksExtent(radius));
   const center = {x: extent, y: extent};
   return (
     <View aria-hidden pointerEvents="none" style={styles.sprite}>
@@ -46,16 +40,17 @@ export function StoneSprite({
         {annotations && (
           <StoneMarks {...center} radius={radius} {...annotations} />
         )}
-        {isOutOfPlay && (
-          <SvgLabel
-            x={extent}
-            y={extent - radius - CAPTION_FONT_SIZE}
-            text={getText('stone.outOfPlay')}
-            fontSize={CAPTION_FONT_SIZE}
-            color={colors.ink}
-          />
-        )}
       </Svg>
+      {isOutOfPlay && (
+        <View style={[styles.captionRow, {top: extent + radius + 2}]}>
+          <Text
+            color="sheetLine"
+            maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}
+            style={styles.caption}>
+            {getText('stone.outOfPlay')}
+          </Text>
+        </View>
+      )}
     </View>
   );
 }

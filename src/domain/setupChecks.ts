@@ -1,0 +1,49 @@
+// Each check finds a setup that cannot occur in a game. Scenes show it as a
+// hint and never block the edit.
+import {getScheduledStone, isEndComplete, isExtraEnd} from './game';
+import {countStones} from './stones';
+import {STONE_COLORS, type Situation, type SituationRecord} from './types';
+
+export function hasMoreStonesThanThrown({
+  situation,
+  stones,
+}: SituationRecord): boolean {
+  if (situation.nextStoneNumber === null) {
+    return false;
+  }
+  const thrownCount = situation.nextStoneNumber - 1;
+  const positionedCountPerColor =
+    situation.discipline === 'mixedDoubles' ? 1 : 0;
+  const exceedsColorLimit = STONE_COLORS.some(color => {
+    const colorThrownCount =
+      color === situation.hammer
+        ? Math.floor(thrownCount / 2)
+        : Math.ceil(thrownCount / 2);
+    return (
+      countStones(stones, color) > colorThrownCount + positionedCountPerColor
+    );
+  });
+  return (
+    exceedsColorLimit ||
+    stones.length > thrownCount + 2 * positionedCountPerColor
+  );
+}
+
+export function hasMoreCallsThanStones({
+  situation,
+  calls,
+}: SituationRecord): boolean {
+  return isEndComplete(situation, calls.length - 1);
+}
+
+export function hasFirstCallOutOfTurn({
+  situation,
+  calls,
+}: SituationRecord): boolean {
+  const thrower = getScheduledStone(situation, 0)?.thrower ?? null;
+  return thrower !== null && calls.length > 0 && calls[0].thrower !== thrower;
+}
+
+export function hasUntiedExtraEnd(situation: Situation): boolean {
+  return isExtraEnd(situation) && situation.ownScore !== situation.oppScore;
+}

@@ -1,0 +1,40 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {IconButton} from 'components/IconButton';
+import {getText} from 'i18n';
+import styles from './styles';
+import type {HouseViewModel} from './useHouseViewModel';
+
+interface Props {
+  hasStones: boolean;
+  viewModel: HouseViewModel;
+}
+
+export function BoardControls({hasStones, viewModel}: Props): ReactElement {
+  const {isZoomed, toggleZoom} = viewModel.camera;
+  return (
+    <View pointerEvents="box-none" style={styles.boardControls}>
+      <IconButton
+        variant="filled"
+        icon="delete-sweep-outline"
+        label={getText('house.clear')}
+        disabled={!hasStones}
+        onPress={viewModel.requestClear}
+      />
+      <View style={isZoomed ? styles.controlRow : styles.controlColumn}>
+        <IconButton
+          variant="filled"
+          icon="swap-vertical"
+          label={getText(`house.flipTo.${viewModel.nextOrientation}`)}
+          onPress={viewModel.flipBoard}
+        />
+        <IconButton
+          variant="filled"
+          icon={isZoomed ? 'magnify-minus-outline' : 'magnify-plus-outline'}
+          label={getText(isZoomed ? 'house.zoomOut' : 'house.zoomIn')}
+          onPress={toggleZoom}
+        />
+      </View>
+    </View>
+  );
+}
