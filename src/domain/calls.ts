@@ -2,13 +2,36 @@ import {getScheduledStone} from './game';
 import {MAX_CALL_COUNT} from './limits';
 import type {Point} from './sheet';
 import {getOpposingColor} from './stones';
-import type {Call, CallDetails, SituationRecord, StoneColor} from './types';
+import type {
+  Call,
+  CallDetails,
+  SituationRecord,
+  StoneColor,
+  Weight,
+} from './types';
 
 export function getTarget({
   targetX,
   targetY,
 }: Pick<CallDetails, 'targetX' | 'targetY'>): Point | null {
   return targetX === null || targetY === null ? null : {x: targetX, y: targetY};
+}
+
+/** As seen from above. */
+export type Rotation = 'clockwise' | 'counterclockwise';
+
+export function getRotation({
+  turn,
+  isLeftHanded,
+}: Pick<CallDetails, 'turn' | 'isLeftHanded'>): Rotation {
+  const clockwiseTurn = isLeftHanded ? 'out' : 'in';
+  return turn === clockwiseTurn ? 'clockwise' : 'counterclockwise';
+}
+
+export function isHittingWeight(
+  weight: Weight,
+): weight is Exclude<Weight, 'guard' | 'draw'> {
+  return weight !== 'guard' && weight !== 'draw';
 }
 
 export function canAddCall(record: SituationRecord): boolean {
@@ -32,6 +55,7 @@ export function createDefaultCall(record: SituationRecord): CallDetails {
   return {
     thrower: getDefaultThrower(record, record.calls.length),
     turn: 'in',
+    isLeftHanded: false,
     weight: 'draw',
     purpose: '',
     missToAvoid: '',

@@ -14,6 +14,11 @@ export const MAX_TEXT_LENGTHS = {
 } as const;
 export type TextFieldName = keyof typeof MAX_TEXT_LENGTHS;
 
+export const ICE_RANGES = {
+  drawTimeSeconds: {min: 12, max: 16},
+  curlMeters: {min: 0.3, max: 1.9},
+} as const;
+
 export const INTEGER_RANGES = {
   endNumber: {min: 1, max: 12},
   ownScore: {min: 0, max: 30},

@@ -1,7 +1,7 @@
 import Joi from 'joi';
 import {INTEGER_SCHEMAS, TEXT_SCHEMAS} from './fieldSchemas';
 import {isEndComplete} from './game';
-import {MAX_CALL_COUNT, MAX_STONES_PER_COLOR} from './limits';
+import {ICE_RANGES, MAX_CALL_COUNT, MAX_STONES_PER_COLOR} from './limits';
 import {EPSILON_METERS, MAX_STONE_X, MAX_STONE_Y, MIN_STONE_Y} from './sheet';
 import {countStones} from './stones';
 import {
@@ -61,6 +61,14 @@ function addDefault(
   return schema.optional().default(defaultValue);
 }
 
+function createIceSchema(fieldName: keyof typeof ICE_RANGES): Joi.Schema {
+  const {min, max} = ICE_RANGES[fieldName];
+  return addDefault(
+    Joi.number().min(min).max(max),
+    SITUATION_DEFAULTS[fieldName],
+  );
+}
+
 const idSchema = Joi.string().pattern(UUID_PATTERN);
 const timestampSchema = Joi.string().custom(validateTimestamp);
 const colorSchema = Joi.valid(...STONE_COLORS);
@@ -98,6 +106,8 @@ const situationSchema = Joi.object<Situation>({
     INTEGER_SCHEMAS.nextStoneNumber.allow(null),
     SITUATION_DEFAULTS.nextStoneNumber,
   ),
+  drawTimeSeconds: createIceSchema('drawTimeSeconds'),
+  curlMeters: createIceSchema('curlMeters'),
 });
 
 const stoneSchema = Joi.object<Stone>({
@@ -115,6 +125,7 @@ const callSchema = Joi.object<Call>({
   order: Joi.number(),
   thrower: colorSchema,
   turn: Joi.valid(...TURNS),
+  isLeftHanded: addDefault(Joi.boolean(), false),
   weight: Joi.valid(...WEIGHTS),
   purpose: TEXT_SCHEMAS.purpose,
   missToAvoid: TEXT_SCHEMAS.missToAvoid,

@@ -29,8 +29,16 @@ export const SCHEDULED_END_COUNTS = [6, 8, 10] as const;
 export const BOARD_ORIENTATIONS = ['skipView', 'throwerView'] as const;
 export type BoardOrientation = (typeof BOARD_ORIENTATIONS)[number];
 
+/** Both describe a draw to the button. */
+export interface IceConditions {
+  /** From hog line to hog line. */
+  drawTimeSeconds: number;
+  /** The broom's distance from the center line. */
+  curlMeters: number;
+}
+
 /** The fields of a situation that the user edits. */
-export interface SituationDetails {
+export interface SituationDetails extends IceConditions {
   title: string;
   objective: string;
   opponent: string;
@@ -58,6 +66,8 @@ export const SITUATION_DEFAULTS = {
   discipline: 'fourPlayer',
   scheduledEndCount: 8,
   nextStoneNumber: null,
+  drawTimeSeconds: 14,
+  curlMeters: 1.2,
 } as const satisfies Partial<Situation>;
 
 /** The fields of a stone that the rules depend on. */
@@ -75,6 +85,7 @@ export interface Stone extends SheetStone {
 export interface CallDetails {
   thrower: StoneColor;
   turn: Turn;
+  isLeftHanded: boolean;
   weight: Weight;
   purpose: string;
   missToAvoid: string;

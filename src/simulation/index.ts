@@ -1,0 +1,3 @@
+export {solveDelivery} from './aim';
+export {createIceModel} from './ice';
+export {simulateDelivery} from './simulateDelivery';
