@@ -123,6 +123,43 @@ export function createSampleBook(): SituationRecord[] {
         ['red', 0.8, 0],
         ['yellow', -0.803, 0],
       ],
+      nextStoneNumber: 16,
+      calls: [
+        {
+          turn: 'in',
+          weight: 'hit',
+          purpose: 'Hit and stay for two',
+          targetX: -0.803,
+          targetY: 0,
+        },
+      ],
+    }),
+    buildRecord({
+      ...getTimestamps(6 * 24 * 60),
+      title: 'Too early to peel',
+      opponent: 'Junior practice',
+      hammer: 'yellow',
+      nextStoneNumber: 3,
+      stones: [
+        ['red', 0, 0.5],
+        ['yellow', 1.1, 3.2],
+      ],
+      calls: [
+        {
+          turn: 'out',
+          weight: 'peel',
+          purpose: 'Show why the corner guard stays',
+          targetX: 1.25,
+          targetY: 3.2,
+        },
+        {
+          turn: 'in',
+          weight: 'draw',
+          purpose: 'Show the wrong turn to the wing',
+          targetX: 2.1,
+          targetY: 0,
+        },
+      ],
     }),
     buildRecord({
       ...getTimestamps(27 * 24 * 60),

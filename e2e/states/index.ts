@@ -1,3 +1,4 @@
+import {listPlaybackStates} from './analysisStates';
 import {listBookStates} from './bookStates';
 import {listBriefStates, listCompareStates} from './briefStates';
 import {
@@ -16,5 +17,6 @@ export function listStates(texts: Texts) {
     listDetailsStates,
     listBriefStates,
     listCompareStates,
+    listPlaybackStates,
   ].flatMap(listGroup => listGroup(texts));
 }

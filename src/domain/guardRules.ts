@@ -73,3 +73,16 @@ export function listProtectedStoneIds({
     .filter(stone => getProtectingRule(stone, context))
     .map(stone => stone.id);
 }
+
+/** The rule broken by leaving a stone protected by `rule` at `position`, which is undefined if removed. */
+export function getViolatedRule(
+  rule: GuardRule,
+  position: Point | undefined,
+): GuardRule | null {
+  if (!position) {
+    return rule === 'noTick' ? 'freeGuardZone' : rule;
+  }
+  const isStillCenterGuard =
+    isTouchingCenterLine(position) && isInFreeGuardZone(position);
+  return rule === 'noTick' && !isStillCenterGuard ? rule : null;
+}

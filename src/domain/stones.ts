@@ -1,7 +1,12 @@
 import {MAX_DOUBLES_STONES_PER_COLOR, MAX_STONES_PER_COLOR} from './limits';
 import {resolvePosition} from './placement';
 import {EPSILON_METERS, getDistance, MAX_STONE_Y, type Point} from './sheet';
-import type {SheetStone, SituationRecord, StoneColor} from './types';
+import type {
+  Discipline,
+  SheetStone,
+  SituationRecord,
+  StoneColor,
+} from './types';
 
 export const NEW_STONE_POSITION: Point = {x: 0, y: MAX_STONE_Y};
 
@@ -16,14 +21,17 @@ export function countStones(
   return stones.filter(stone => stone.color === color).length;
 }
 
+export function getMaxStonesPerColor(discipline: Discipline): number {
+  return discipline === 'mixedDoubles'
+    ? MAX_DOUBLES_STONES_PER_COLOR
+    : MAX_STONES_PER_COLOR;
+}
+
 export function countRemainingStones(
   record: SituationRecord,
   color: StoneColor,
 ): number {
-  const maxCount =
-    record.situation.discipline === 'mixedDoubles'
-      ? MAX_DOUBLES_STONES_PER_COLOR
-      : MAX_STONES_PER_COLOR;
+  const maxCount = getMaxStonesPerColor(record.situation.discipline);
   return Math.max(0, maxCount - countStones(record.stones, color));
 }
 

@@ -3,9 +3,11 @@ import {getScheduledStone} from 'domain/game';
 import {isInPlay} from 'domain/sheet';
 import type {Call, Situation, SituationRecord} from 'domain/types';
 import {getText} from 'i18n';
+import type {AimedDelivery} from 'simulation';
 import {formatCallWithThrower, formatMissToAvoid} from './call';
 import {formatCount, formatLaterMeasure} from './count';
 import {formatDiscipline, formatGameState, formatScheduledStone} from './game';
+import {formatDelivery} from './shot';
 import {formatHammer, formatOpponent, formatScoreWithColors} from './situation';
 import {formatStoneLine} from './stone';
 import {joinParts} from './text';
@@ -46,22 +48,26 @@ function formatHouse({stones}: SituationRecord): string {
   );
 }
 
-function formatCall(call: Call): string {
+function formatCall(call: Call, delivery?: AimedDelivery): string {
   return joinParts(
     [
       `${formatCallWithThrower(call)} — ${call.purpose.trim()}`,
+      delivery ? formatDelivery(delivery) : null,
       formatMissToAvoid(call),
     ],
     '\n   ',
   );
 }
 
-function formatCalls(calls: Call[]): string {
+function formatCalls(
+  calls: Call[],
+  firstDelivery: AimedDelivery | undefined,
+): string {
   if (calls.length === 0) {
     return getText('call.none');
   }
   return [
-    getText('brief.text.nextRock', {call: formatCall(calls[0])}),
+    getText('brief.text.nextRock', {call: formatCall(calls[0], firstDelivery)}),
     '',
     getText('brief.text.callSheet'),
     ...calls.map(call => `${call.order + 1}. ${formatCall(call)}`),
@@ -69,7 +75,10 @@ function formatCalls(calls: Call[]): string {
 }
 
 /** Complete without the image, because some target apps keep only the text. */
-export function formatBriefText(record: SituationRecord): string {
+export function formatBriefText(
+  record: SituationRecord,
+  firstDelivery?: AimedDelivery,
+): string {
   const scheduledStone = getScheduledStone(record.situation, 0);
   const iceNote = record.situation.iceNote.trim();
   return joinParts(
@@ -79,7 +88,7 @@ export function formatBriefText(record: SituationRecord): string {
       joinParts(
         [
           scheduledStone && formatScheduledStone(scheduledStone),
-          formatCalls(record.calls),
+          formatCalls(record.calls, firstDelivery),
         ],
         '\n',
       ),

@@ -6,15 +6,15 @@ import {joinParts} from './text';
 export function formatCallName({
   turn,
   weight,
-}: Pick<CallDetails, 'turn' | 'weight'>): string {
-  return getText(`call.name.${turn}`, {
+  isLeftHanded,
+}: Pick<CallDetails, 'turn' | 'weight' | 'isLeftHanded'>): string {
+  const name = getText(`call.name.${turn}`, {
     weight: getText(`call.weightInName.${weight}`),
   });
+  return isLeftHanded ? getText('call.leftHandedName', {name}) : name;
 }
 
-export function formatCallWithThrower(
-  call: Pick<CallDetails, 'thrower' | 'turn' | 'weight'>,
-): string {
+export function formatCallWithThrower(call: CallDetails): string {
   return `${getText(`color.${call.thrower}`)} · ${formatCallName(call)}`;
 }
 

@@ -1,5 +1,7 @@
 import {getText} from 'i18n';
 
+const METERS_PER_FOOT = 0.3048;
+
 export function formatDecimal(
   value: number,
   fractionDigitCount: number,
@@ -12,4 +14,18 @@ export function formatDecimal(
 /** Spells out 1 to 10, and uses digits otherwise. */
 export function formatNumberInWords(value: number): string {
   return getText('units.oneToTen').split(' ')[value - 1] ?? String(value);
+}
+
+export function formatSeconds(seconds: number): string {
+  return getText('units.seconds', {value: formatDecimal(seconds, 1)});
+}
+
+export function formatFeet(meters: number): string {
+  return getText('units.feet', {
+    value: formatDecimal(meters / METERS_PER_FOOT, 1),
+  });
+}
+
+export function formatPercentage(fraction: number): string {
+  return getText('units.percentage', {value: Math.round(100 * fraction)});
 }

@@ -7,6 +7,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 import {useReducedMotion} from 'react-native-reanimated';
 import {colors} from 'theme';
+import {AnalysisScene} from './analysis';
 import {BriefScene} from './brief';
 import {CallFormScene} from './call-form';
 import {CompareScene} from './compare';
@@ -19,6 +20,7 @@ const Stack = createNativeStackNavigator<RouteParameters>();
 
 const EditorRoute = createSituationRoute(EditorScene);
 const CallFormRoute = createSituationRoute(CallFormScene);
+const AnalysisRoute = createSituationRoute(AnalysisScene);
 const BriefRoute = createSituationRoute(BriefScene);
 const CompareRoute = createSituationRoute(CompareScene);
 
@@ -39,6 +41,7 @@ export function RootNavigator(): ReactElement {
           animation: isMotionReduced ? 'none' : 'default',
         }}>
         <Stack.Screen name="SituationList" component={SituationListScene} />
+        <Stack.Screen name="Analysis" component={AnalysisRoute} />
         <Stack.Screen name="Brief" component={BriefRoute} />
         <Stack.Screen name="Compare" component={CompareRoute} />
         {/* iOS 26 swipes back from anywhere on the screen, which would cancel a drag. */}

@@ -8,6 +8,7 @@ export type RouteParameters = {
   Editor: {situationId: string};
   /** Without `callId`, the form adds a call. */
   CallForm: {situationId: string; callId?: string};
+  Analysis: {situationId: string};
   Brief: {situationId: string};
   Compare: {situationId: string};
 };

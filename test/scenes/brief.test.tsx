@@ -5,6 +5,7 @@ import {
   renderEditor,
   selectMenuItem,
 } from '../support/app';
+import {createRequest} from '../support/shots';
 
 async function renderBrief() {
   const services = await renderEditor();
@@ -83,4 +84,19 @@ test('reports a share sheet that fails to open', async () => {
   await pressButton('Share');
 
   expect(screen.getByText(/^Could not open the share sheet/)).toBeOnTheScreen();
+});
+
+test('the shared text gives the broom and the hog-to-hog time', async () => {
+  const {sharing} = await renderEditor({
+    calls: [createRequest('draw', 'in', 0, 0)],
+  });
+  await pressButton('Brief');
+
+  await selectMenuItem('Share text only');
+
+  expect(sharing.shareText).toHaveBeenCalledWith(
+    expect.stringContaining(
+      'Broom at the edge of the eight-foot, right · about 14.0 s hog to hog',
+    ),
+  );
 });

@@ -7,6 +7,7 @@ import {
   renderEditor,
 } from '../support/app';
 import type {RecordOptions} from '../support/records';
+import {createRequest} from '../support/shots';
 
 async function renderNewCallForm(options: RecordOptions = {}) {
   const services = await renderEditor(options, 'Calls');
@@ -70,4 +71,43 @@ test('defaults the thrower to the team whose stone is next', async () => {
   });
 
   expect(screen.getByRole('radio', {name: 'Yellow'})).toBeChecked();
+});
+
+test('previews the call into the position that the earlier calls leave', async () => {
+  await renderNewCallForm({calls: [createRequest('draw', 'in', 0, 0)]});
+
+  await pressButton('Set a target');
+  await pressControl('radio', 'Hit');
+
+  expect(screen.getByText('Yellow 1')).toBeOnTheScreen();
+});
+
+test.each([
+  ['', 'Draw to the button'],
+  ['for the win', 'Draw to the button · for the win'],
+])(
+  'the suggested purpose turns "%s" into "%s"',
+  async (typedText, expectedPurpose) => {
+    await renderNewCallForm();
+    enterText('Purpose', typedText);
+    await pressButton('Set a target');
+
+    await pressButton(/^Use as purpose/);
+
+    expect(screen.getByLabelText('Purpose')).toHaveDisplayValue(
+      expectedPurpose,
+    );
+  },
+);
+
+test('a shot that wrecks shows a warning and can still be saved', async () => {
+  await renderNewCallForm({stones: [['yellow', 0.3, 2]]});
+  enterText('Purpose', 'Draw');
+
+  await pressButton('Set a target');
+  const warning = screen.queryByText(/^Wrecks on another stone/);
+  await pressButton('Save call');
+
+  expect(warning).not.toBeNull();
+  expect(screen.getByTestId('next-rock-card')).toBeOnTheScreen();
 });

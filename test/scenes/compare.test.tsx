@@ -1,7 +1,13 @@
 import {screen} from '@testing-library/react-native';
 import type {SituationRecord} from 'domain/types';
-import {pressButton, renderApp, selectMenuItem} from '../support/app';
+import {
+  pressButton,
+  pressControl,
+  renderApp,
+  selectMenuItem,
+} from '../support/app';
 import {buildRecord} from '../support/records';
+import {createRequest} from '../support/shots';
 
 const source = buildRecord({
   title: 'Plan A',
@@ -82,4 +88,26 @@ test('offers Duplicate when there is nothing to compare', async () => {
   await pressButton('Duplicate');
 
   expect(screen.getByRole('heading', {name: 'Plan A (alt)'})).toBeOnTheScreen();
+});
+
+test('"After next rock" shows the count that each first call leaves', async () => {
+  const drawPlan = buildRecord({
+    title: 'Plan A',
+    stones: [['yellow', 0, 0]],
+    calls: [createRequest('draw', 'in', 1, 0)],
+  });
+  const hitPlan = buildRecord({
+    title: 'Plan B',
+    duplicatedFromId: drawPlan.situation.id,
+    stones: [['yellow', 0, 0]],
+    calls: [createRequest('hit', 'in', 0, 0)],
+  });
+  await renderCompare(hitPlan, [drawPlan]);
+
+  await pressControl('radio', 'After next rock');
+
+  expect(screen.getAllByTestId('side-heading')[0]).toHaveTextContent(
+    /Yellow 1/,
+  );
+  expect(screen.getAllByTestId('side-heading')[1]).toHaveTextContent(/Red 1/);
 });

@@ -157,3 +157,20 @@ test('a mixed doubles power play gives the house stone to the hammer team', asyn
     },
   ]);
 });
+
+test('a new situation takes its ice from the last opened one', async () => {
+  const {fileSystem} = await renderApp([
+    buildRecord({drawTimeSeconds: 15.2, curlMeters: 0.6}),
+  ]);
+  await pressButton('Untitled');
+  await pressButton('Back');
+
+  await pressButton('New situation');
+  await pressButton('Create');
+
+  const [, newRecord] = await readSavedRecords(fileSystem);
+  expect(newRecord.situation).toMatchObject({
+    drawTimeSeconds: 15.2,
+    curlMeters: 0.6,
+  });
+});

@@ -70,6 +70,12 @@ export async function renderEditor(
   return services;
 }
 
+export async function renderAnalysis(options: RecordOptions) {
+  const services = await renderEditor(options);
+  await selectMenuItem('Analyze');
+  return services;
+}
+
 export function enterText(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
 }

@@ -1,8 +1,8 @@
 // A plain 2 ms integration of the shot model, sharing no code with
 // src/simulation. It is the tests' oracle and the benchmark's baseline.
 import type {SheetStone} from 'domain/types';
-import type {IceCoefficients} from 'simulation/pathTable';
-import type {Delivery} from 'simulation/types';
+import type {IceCoefficients} from 'simulation/physics/pathTable';
+import type {Delivery} from 'simulation';
 
 const STEP_SECONDS = 0.002;
 const RADIUS = 0.145;

@@ -1,7 +1,7 @@
 import {randomLcg} from 'd3-random';
 import {TURNS, WEIGHTS} from 'domain/types';
 import {solveDelivery} from 'simulation';
-import type {IceModel} from 'simulation/types';
+import type {IceModel} from 'simulation';
 import {generateStones} from '../../dev/samples/generateBook';
 
 /** Each shot has its own position, and is aimed within 20 cm of one of its stones. */

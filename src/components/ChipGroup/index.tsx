@@ -7,6 +7,7 @@ import styles from './styles';
 
 interface Props<Value> {
   label: string;
+  accessory?: ReactElement;
   options: readonly Value[];
   formatOption: (option: Value) => string;
   value: Value;
@@ -16,13 +17,14 @@ interface Props<Value> {
 /** A labeled single choice, with up to three options on a row. */
 export function ChipGroup<Value extends string>({
   label,
+  accessory,
   options,
   formatOption,
   value,
   onChange,
 }: Props<Value>): ReactElement {
   return (
-    <Field label={label}>
+    <Field label={label} accessory={accessory}>
       <View role="radiogroup" aria-label={label} style={styles.group}>
         {options.map(option => (
           <Touchable

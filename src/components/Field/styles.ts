@@ -5,6 +5,7 @@ export default StyleSheet.create({
   field: {gap: spacing.xs, maxWidth: '100%'},
   labelRow: {
     ...layouts.wrappingRow,
+    alignItems: 'flex-end',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
     paddingHorizontal: 2,

@@ -10,7 +10,8 @@ import {
 } from 'domain/sheet';
 import {colors, gradients} from 'theme';
 import {GradientDefinition} from '../Gradient';
-import {convertToScreen, FULL_SHEET_REGION, type Viewport} from './viewport';
+import {FULL_SHEET_REGION} from './regions';
+import {convertToScreen, type Viewport} from './viewport';
 
 const RINGS = [
   {radius: RING_RADII.twelveFoot, color: colors.twelveFoot},

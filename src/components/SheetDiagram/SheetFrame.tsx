@@ -3,7 +3,8 @@ import {View, type ViewProps} from 'react-native';
 import {useMeasuredSize, type Size} from '../hooks/useMeasuredSize';
 import styles from './styles';
 import {useViewport} from './useViewport';
-import type {Region, Viewport} from './viewport';
+import type {Region} from './regions';
+import type {Viewport} from './viewport';
 
 interface ContentProps {
   region: Region;

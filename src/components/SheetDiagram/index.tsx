@@ -12,6 +12,7 @@ interface Props {
   viewport: Viewport;
   stones: readonly (SheetStone & {candidate?: boolean})[];
   highlightedStoneIds?: readonly string[];
+  hidesMarks?: boolean;
   /** Below this radius, in points, a stone is enlarged and drawn without marks. */
   minStoneRadius?: number;
   /** SVG elements drawn between the ice and the stones. */
@@ -23,6 +24,7 @@ export function SheetDiagram({
   viewport,
   stones,
   highlightedStoneIds = [],
+  hidesMarks,
   minStoneRadius = 4.25,
   children,
 }: Props): ReactElement {
@@ -41,7 +43,8 @@ export function SheetDiagram({
           radius={radius}
         />
       ))}
-      {radius > minStoneRadius &&
+      {!hidesMarks &&
+        radius > minStoneRadius &&
         stonesInPlay.map((stone, index) => (
           <StoneMarks
             key={stone.id}

@@ -9,5 +9,14 @@ export default StyleSheet.create({
   },
   // Absolute, so that the drawing does not influence the size it was made for.
   content: layouts.cover,
+  controls: {
+    position: 'absolute',
+    left: 5,
+    right: 5,
+    bottom: 5,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+  },
   thumbnail: {borderRadius: radii.md, overflow: 'hidden'},
 });

@@ -1,7 +1,8 @@
 import {useMemo} from 'react';
 import type {Size} from '../hooks/useMeasuredSize';
 import {useAxisSign} from './orientation';
-import {fitViewport, type Region, type Viewport} from './viewport';
+import type {Region} from './regions';
+import {fitViewport, type Viewport} from './viewport';
 
 /** Memoized by value, so that an equal `region` does not redraw the sheet. */
 export function useViewport(

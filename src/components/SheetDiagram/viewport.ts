@@ -1,19 +1,7 @@
-import {
-  BACK_BOARDS_Y,
-  clampValue,
-  HOG_LINE_Y,
-  SHEET_HALF_WIDTH,
-  type Point,
-} from 'domain/sheet';
+import {clampValue, type Point} from 'domain/sheet';
 import type {Size} from '../hooks/useMeasuredSize';
 import type {AxisSign} from './orientation';
-
-/** A part of the sheet that is symmetric about the center line, in meters. */
-export interface Region {
-  halfWidth: number;
-  minY: number;
-  maxY: number;
-}
+import {FULL_SHEET_REGION, type Region} from './regions';
 
 /** Maps sheet meters to the points of a view. */
 export interface Viewport extends Size {
@@ -23,41 +11,6 @@ export interface Viewport extends Size {
   axisSign: AxisSign;
   /** Points per meter. */
   scale: number;
-}
-
-export const FULL_SHEET_REGION: Region = {
-  halfWidth: SHEET_HALF_WIDTH,
-  minY: BACK_BOARDS_Y,
-  maxY: HOG_LINE_Y + 0.1,
-};
-export const HOUSE_REGION: Region = {halfWidth: 2.05, minY: -2.05, maxY: 2.05};
-
-const DIAGRAM_REGION: Region = {
-  halfWidth: SHEET_HALF_WIDTH,
-  minY: -2.2,
-  maxY: 3,
-};
-const DIAGRAM_MARGIN_METERS = 0.5;
-
-/** The house and tight guards, extended to include each of `positions`. */
-export function getEnclosingRegion(positions: readonly Point[]): Region {
-  const minY = Math.min(
-    DIAGRAM_REGION.minY,
-    ...positions.map(({y}) => y - DIAGRAM_MARGIN_METERS),
-  );
-  const maxY = Math.max(
-    DIAGRAM_REGION.maxY,
-    ...positions.map(({y}) => y + DIAGRAM_MARGIN_METERS),
-  );
-  return {
-    halfWidth: SHEET_HALF_WIDTH,
-    minY: Math.max(minY, FULL_SHEET_REGION.minY),
-    maxY: Math.min(maxY, FULL_SHEET_REGION.maxY),
-  };
-}
-
-export function getAspectRatio({halfWidth, minY, maxY}: Region): number {
-  return (2 * halfWidth) / (maxY - minY);
 }
 
 /** Spare height is given to the hog-line side, where the guards are. */

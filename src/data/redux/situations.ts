@@ -6,6 +6,7 @@ import {
 } from '@reduxjs/toolkit';
 import {v4 as createId} from 'uuid';
 import {deleteCall, insertCall, moveCall, updateCall} from 'domain/calls';
+import {continueSituation} from 'domain/continuation';
 import type {Point} from 'domain/sheet';
 import {
   createSituation,
@@ -115,6 +116,7 @@ export const {actions: situationActions, reducer: situationsReducer} =
     reducers: {
       createSituation: defineCreation(createSituation),
       duplicateSituation: defineCreation(duplicateSituation),
+      continueSituation: defineCreation(continueSituation),
       deleteSituation(state, {payload: situationId}: PayloadAction<string>) {
         for (const record of Object.values(original(state) ?? {})) {
           if (record.situation.duplicatedFromId === situationId) {

@@ -4,8 +4,10 @@ export default {
   weight: 'Weight',
   target: 'Target (optional)',
   clearTarget: 'Remove target',
-  expand: 'Show up to the hog line',
-  collapse: 'Show the house',
+  targetHint: 'Tap the ice to aim. With a hitting weight, tap a stone.',
+  earlierCallWithoutTarget:
+    'Call %{number} has no target, so this is the position before it.',
+  usePurpose: 'Use as purpose: %{purpose}',
   setTarget: 'Set a target',
   save: 'Save call',
   discardMessage: 'This call has not been saved.',

@@ -27,6 +27,8 @@ export default {
     duplicate: 'Duplicate',
     menu: 'Menu',
     retry: 'Retry',
+    expandDiagram: 'Show up to the hog line',
+    collapseDiagram: 'Show the house',
   },
   fields: {
     title: 'Title',
@@ -59,6 +61,9 @@ export default {
     decimalSeparator: '.',
     centimeters: '%{value} cm',
     meterSymbol: 'm',
+    seconds: '%{value} s',
+    feet: '%{value} ft',
+    percentage: '%{value}%',
     oneToTen: 'one two three four five six seven eight nine ten',
   },
   date: {

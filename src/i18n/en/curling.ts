@@ -104,6 +104,8 @@ export default {
       hit: 'hit',
       peel: 'peel',
     },
+    leftHanded: 'Left-handed',
+    leftHandedName: '%{name} (left-handed)',
     number: 'Call %{number}',
     nextRock: 'Next rock',
     avoid: 'Avoid',

@@ -40,6 +40,7 @@ export default {
     emptyMessage:
       'Plan the next rock and the ones after it: turn, weight, purpose and the miss to avoid.',
     options: 'Options for call %{number}',
+    noTarget: 'Set a target to see the path and the broom.',
     moveEarlier: 'Move earlier',
     moveLater: 'Move later',
     outOfTurn: 'By the stone number, the next rock is the other team’s.',
@@ -50,6 +51,8 @@ export default {
     scoreboard: 'Scoreboard',
     ice: 'Ice',
     unknownHammer: 'Unknown',
+    drawTimeSeconds: 'Draw time, hog to hog',
+    curlMeters: 'Curl on a draw',
     gameLength: 'Game length',
     endCount: '%{number} ends',
     untiedExtraEnd:

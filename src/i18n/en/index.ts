@@ -1,15 +1,19 @@
+import analysis from './analysis';
 import brief from './brief';
 import callForm from './callForm';
 import common from './common';
 import compare from './compare';
 import curling from './curling';
 import editor from './editor';
+import shot from './shot';
 import situationList from './situationList';
 
 export default {
   ...common,
   ...curling,
   ...editor,
+  ...shot,
+  analysis,
   brief,
   callForm,
   compare,

@@ -5,15 +5,17 @@ import {Card} from 'components/Card';
 import {CountHeadline} from 'components/CountHeadline';
 import {Logo} from 'components/Logo';
 import {Section} from 'components/Section';
-import {SituationDiagram} from 'components/SheetDiagram/SituationDiagram';
+import {ShotDiagram} from 'components/SheetDiagram/ShotDiagram';
 import {Text} from 'components/Text';
 import {ThrowerLine} from 'components/ThrowerLine';
 import {calculateCount} from 'domain/count';
 import type {SituationRecord} from 'domain/types';
 import {formatDiscipline, formatGameState} from 'formatters/game';
+import {formatDelivery} from 'formatters/shot';
 import {formatOpponent} from 'formatters/situation';
 import {joinParts} from 'formatters/text';
 import {getText} from 'i18n';
+import type {ShotPreview} from 'simulation';
 import {CallSheet} from './CallSheet';
 import {Scoreboard} from './Scoreboard';
 import styles from './styles';
@@ -21,10 +23,11 @@ import styles from './styles';
 interface Props {
   ref: Ref<View>;
   record: SituationRecord;
+  shot: ShotPreview | undefined;
 }
 
 /** Also the shared image: a capture needs an opaque view that is not collapsed. */
-export function BriefContent({ref, record}: Props): ReactElement {
+export function BriefContent({ref, record, shot}: Props): ReactElement {
   const {situation, stones, calls} = record;
   const subtitle = joinParts([
     formatOpponent(situation),
@@ -49,7 +52,7 @@ export function BriefContent({ref, record}: Props): ReactElement {
         <View style={styles.countRow}>
           <CountHeadline count={calculateCount(stones)} />
         </View>
-        <SituationDiagram record={record} style={styles.diagram} />
+        <ShotDiagram stones={stones} shot={shot} style={styles.diagram} />
       </Card>
 
       <Card isFeatured>
@@ -63,6 +66,11 @@ export function BriefContent({ref, record}: Props): ReactElement {
           <CallSummary call={calls[0]} />
         ) : (
           <Text color="muted">{getText('call.none')}</Text>
+        )}
+        {shot && (
+          <Text variant="caption" color="muted">
+            {formatDelivery(shot.delivery)}
+          </Text>
         )}
       </Card>
       {calls.length > 0 && <CallSheet calls={calls} />}

@@ -23,7 +23,11 @@ export function BriefScene({record}: {record: SituationRecord}): ReactElement {
         />
       </Header>
       <ScrollView indicatorStyle="white">
-        <BriefContent ref={viewModel.contentRef} record={record} />
+        <BriefContent
+          ref={viewModel.contentRef}
+          record={record}
+          shot={viewModel.shot}
+        />
       </ScrollView>
       <Footer>
         <Button

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useRef, useState, type RefObject} from 'react';
+import {useMemo, useRef, useState, type RefObject} from 'react';
 import type {View} from 'react-native';
 import {useExclusiveTask} from 'components/hooks/useExclusiveTask';
 import {useToast} from 'components/Toast';
@@ -7,10 +7,12 @@ import type {SituationRecord} from 'domain/types';
 import {formatBriefText} from 'formatters/brief';
 import {getText} from 'i18n';
 import {useServices} from 'services/context';
+import {previewFirstCall, type ShotPreview} from 'simulation';
 import type {Navigation} from '../routes';
 import {createBriefImage} from './createBriefImage';
 
 interface BriefViewModel {
+  shot: ShotPreview | undefined;
   contentRef: RefObject<View | null>;
   isPreparingImage: boolean;
   isMenuOpen: boolean;
@@ -28,6 +30,11 @@ export function useBriefViewModel(record: SituationRecord): BriefViewModel {
   const contentRef = useRef<View>(null);
   const [isPreparingImage, setIsPreparingImage] = useState(false);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const shot = useMemo(() => previewFirstCall(record), [record]);
+  const text = useMemo(
+    () => formatBriefText(record, shot?.delivery),
+    [record, shot],
+  );
   const runShare = useExclusiveTask(() =>
     showToast(getText('brief.shareFailed'), 'warning'),
   );
@@ -42,7 +49,6 @@ export function useBriefViewModel(record: SituationRecord): BriefViewModel {
       return;
     }
 
-    const text = formatBriefText(record);
     if (imageUri === null) {
       await services.sharing.shareText(text);
       showToast(getText('brief.imageUnavailable'), 'warning');
@@ -52,12 +58,12 @@ export function useBriefViewModel(record: SituationRecord): BriefViewModel {
   }
 
   return {
+    shot,
     contentRef,
     isPreparingImage,
     isMenuOpen,
     shareWithImage: () => runShare(shareWithImage),
-    shareTextOnly: () =>
-      runShare(() => services.sharing.shareText(formatBriefText(record))),
+    shareTextOnly: () => runShare(() => services.sharing.shareText(text)),
     openMenu: () => setIsMenuOpen(true),
     closeMenu: () => setIsMenuOpen(false),
     goBack: () => navigation.goBack(),

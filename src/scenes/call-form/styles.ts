@@ -1,18 +1,11 @@
 import {StyleSheet} from 'react-native';
-import {spacing} from 'theme';
+import {layouts, spacing} from 'theme';
 
 export default StyleSheet.create({
+  panels: {flex: 1, flexDirection: 'row'},
+  panel: {flex: 1},
+  targetPanel: {paddingBottom: spacing.md},
   fieldRow: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   rowField: {flexGrow: 1},
-  picker: {flexGrow: 1},
-  diagram: {flexGrow: 1, minHeight: 280},
-  expandedDiagram: {minHeight: 420},
-  pickerButtons: {
-    position: 'absolute',
-    left: 6,
-    right: 6,
-    bottom: 6,
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-  },
+  handSwitch: {...layouts.row, gap: spacing.xs},
 });

@@ -7,19 +7,18 @@ import {useAppDispatch} from 'data/redux/hooks';
 import {situationActions} from 'data/redux/situations';
 import {createDefaultCall} from 'domain/calls';
 import {validateText, type TextFieldError} from 'domain/fieldSchemas';
-import {clampToSheet, type Point} from 'domain/sheet';
 import type {CallDetails, SituationRecord} from 'domain/types';
 import type {Navigation} from '../routes';
 
 interface CallFormViewModel {
   details: CallDetails;
+  callIndex: number;
   hasUnsavedInput: boolean;
   purposeError: TextFieldError | null;
   missError: TextFieldError | null;
   purposeInputRef: RefObject<TextInput | null>;
   missInputRef: RefObject<TextInput | null>;
   updateDetails: (changes: Partial<CallDetails>) => void;
-  setTarget: (position: Point | null) => void;
   submitForm: () => void;
   closeForm: () => void;
 }
@@ -33,10 +32,10 @@ export function useCallFormViewModel(
   const navigation = useNavigation<Navigation>();
   const purposeInputRef = useRef<TextInput>(null);
   const missInputRef = useRef<TextInput>(null);
+  const storedCall = record.calls.find(call => call.id === callId);
+  const [callIndex] = useState(storedCall?.order ?? record.calls.length);
   const [initialDetails] = useState<CallDetails>(
-    () =>
-      record.calls.find(call => call.id === callId) ??
-      createDefaultCall(record),
+    storedCall ?? createDefaultCall(record),
   );
   const [details, setDetails] = useState(initialDetails);
   const [isSaved, setIsSaved] = useState(false);
@@ -54,7 +53,7 @@ export function useCallFormViewModel(
       callId === undefined
         ? situationActions.insertCall(situationId, {
             details: changes,
-            index: record.calls.length,
+            index: callIndex,
           })
         : situationActions.updateCall(situationId, {callId, changes}),
     );
@@ -70,11 +69,6 @@ export function useCallFormViewModel(
 
   function updateDetails(changes: Partial<CallDetails>): void {
     setDetails(current => ({...current, ...changes}));
-  }
-
-  function setTarget(position: Point | null): void {
-    const target = position && clampToSheet(position);
-    updateDetails({targetX: target?.x ?? null, targetY: target?.y ?? null});
   }
 
   function submitForm(): void {
@@ -98,7 +92,7 @@ export function useCallFormViewModel(
     purposeInputRef,
     missInputRef,
     updateDetails,
-    setTarget,
+    callIndex,
     submitForm,
     closeForm: () => navigation.goBack(),
   };

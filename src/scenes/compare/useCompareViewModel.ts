@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useBackButton} from 'components/hooks/useBackButton';
 import {useDoubleTapGuard} from 'components/hooks/useDoubleTapGuard';
 import {useAppDispatch, useAppSelector} from 'data/redux/hooks';
@@ -35,6 +35,12 @@ export function useCompareViewModel(record: SituationRecord): CompareViewModel {
   const [isChanging, setIsChanging] = useState(false);
   const otherRecord = useAppSelector(state => selectRecord(state, otherId));
 
+  const recordPair = useMemo(
+    () =>
+      otherRecord ? [otherRecord, record].sort(compareByCreationTime) : null,
+    [otherRecord, record],
+  );
+
   const cancelChange = (): void => setIsChanging(false);
   useBackButton(cancelChange, isChanging);
 
@@ -47,10 +53,7 @@ export function useCompareViewModel(record: SituationRecord): CompareViewModel {
   );
 
   return {
-    comparedRecords:
-      otherRecord && !isChanging
-        ? [otherRecord, record].sort(compareByCreationTime)
-        : null,
+    comparedRecords: isChanging ? null : recordPair,
     openPicker: () => setIsChanging(true),
     selectOtherRecord: ({situation}) => {
       setOtherId(situation.id);

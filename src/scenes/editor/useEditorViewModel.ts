@@ -56,6 +56,11 @@ export function useEditorViewModel(record: SituationRecord): EditorViewModel {
 
   const menuItems: MenuItem[] = [
     {
+      icon: 'play-circle-outline',
+      label: getText('analysis.open'),
+      onPress: () => navigation.navigate('Analysis', {situationId}),
+    },
+    {
       icon: 'compare-horizontal',
       label: getText('editor.compare'),
       onPress: () => navigation.navigate('Compare', {situationId}),

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {EmptyState} from 'components/EmptyState';
 import {SheetDiagram} from 'components/SheetDiagram';
 import {SheetFrame} from 'components/SheetDiagram/SheetFrame';
-import {HOUSE_REGION} from 'components/SheetDiagram/viewport';
+import {HOUSE_REGION} from 'components/SheetDiagram/regions';
 import type {SheetStone} from 'domain/types';
 import {getText} from 'i18n';
 import {useScreenLayout} from 'theme';

@@ -6,12 +6,17 @@ import {CallSummary} from 'components/CallSummary';
 import {Card} from 'components/Card';
 import {Footer} from 'components/Footer';
 import {ScrollArea} from 'components/ScrollArea';
-import {SituationDiagram} from 'components/SheetDiagram/SituationDiagram';
+import {SegmentedControl} from 'components/SegmentedControl';
+import {ShotDiagram} from 'components/SheetDiagram/ShotDiagram';
 import {Text} from 'components/Text';
 import type {SituationRecord} from 'domain/types';
 import {getText} from 'i18n';
 import styles from './styles';
-import {useSideBySideViewModel, type Side} from './useSideBySideViewModel';
+import {
+  MOMENTS,
+  useSideBySideViewModel,
+  type Side,
+} from './useSideBySideViewModel';
 
 interface Props {
   records: SituationRecord[];
@@ -35,15 +40,25 @@ export function SideBySide({records, onOpen}: Props): ReactElement {
   return (
     <>
       <ScrollArea>
+        <SegmentedControl
+          label={getText('compare.momentSwitch')}
+          segments={MOMENTS.map(value => ({
+            value,
+            label: getText(`compare.moment.${value}`),
+          }))}
+          value={viewModel.moment}
+          onChange={viewModel.setMoment}
+        />
         {renderRow(({record, count}) => (
-          <View accessible style={styles.heading}>
+          <View accessible testID="side-heading" style={styles.heading}>
             <Text variant="heading">{record.situation.title}</Text>
             <CountBadge count={count} />
           </View>
         ))}
-        {renderRow(({record, differingStoneIds}) => (
-          <SituationDiagram
-            record={record}
+        {renderRow(({stones, shot, differingStoneIds}) => (
+          <ShotDiagram
+            stones={stones}
+            shot={viewModel.moment === 'now' ? shot : undefined}
             region={viewModel.region}
             highlightedStoneIds={differingStoneIds}
           />
@@ -51,7 +66,7 @@ export function SideBySide({records, onOpen}: Props): ReactElement {
         <Text variant="caption" color="muted" isCentered>
           {viewModel.differenceText}
         </Text>
-        {renderRow(({record}) => (
+        {renderRow(({record, shot}) => (
           <Card style={styles.callCard}>
             <Text variant="overline" color="highlight">
               {getText('call.nextRock')}
@@ -60,6 +75,11 @@ export function SideBySide({records, onOpen}: Props): ReactElement {
               <CallSummary isCompact call={record.calls[0]} />
             ) : (
               <Text color="muted">{getText('call.none')}</Text>
+            )}
+            {record.calls.length > 0 && !shot && (
+              <Text variant="caption" color="muted">
+                {getText('compare.noTarget')}
+              </Text>
             )}
           </Card>
         ))}

@@ -1,16 +1,20 @@
-import {listDiagramPositions} from 'components/SheetDiagram/SituationDiagram';
-import {
-  getEnclosingRegion,
-  type Region,
-} from 'components/SheetDiagram/viewport';
+import {useMemo, useState} from 'react';
+import {getDiagramRegion, type Region} from 'components/SheetDiagram/regions';
 import {findDifferingStoneIds} from 'domain/comparison';
 import {calculateCount, type CountResult} from 'domain/count';
 import {isInPlay} from 'domain/sheet';
-import type {SituationRecord} from 'domain/types';
+import type {SheetStone, SituationRecord} from 'domain/types';
+import {joinParts} from 'formatters/text';
 import {getText} from 'i18n';
+import {previewFirstCall, type ShotPreview} from 'simulation';
+
+export const MOMENTS = ['now', 'afterNextRock'] as const;
+type Moment = (typeof MOMENTS)[number];
 
 export interface Side {
   record: SituationRecord;
+  shot: ShotPreview | undefined;
+  stones: SheetStone[];
   count: CountResult;
   differingStoneIds: string[];
 }
@@ -20,14 +24,26 @@ interface SideBySideViewModel {
   /** Shared by both diagrams, so that their houses line up. */
   region: Region;
   differenceText: string;
+  moment: Moment;
+  setMoment: (moment: Moment) => void;
 }
 
 export function useSideBySideViewModel(
   records: SituationRecord[],
 ): SideBySideViewModel {
-  const stoneLists = records.map(record => record.stones.filter(isInPlay));
+  const [moment, setMoment] = useState<Moment>('now');
+  const shots = useMemo(() => records.map(previewFirstCall), [records]);
+  const currentStoneLists = records.map(record =>
+    record.stones.filter(isInPlay),
+  );
+  const nextStoneLists = shots.map(
+    (shot, index) => shot?.outcome.stones ?? currentStoneLists[index],
+  );
+  const stoneLists = moment === 'now' ? currentStoneLists : nextStoneLists;
   const sides = records.map((record, index) => ({
     record,
+    shot: shots[index],
+    stones: stoneLists[index],
     count: calculateCount(stoneLists[index]),
     differingStoneIds: findDifferingStoneIds(
       stoneLists[index],
@@ -40,10 +56,17 @@ export function useSideBySideViewModel(
 
   return {
     sides,
-    region: getEnclosingRegion(records.flatMap(listDiagramPositions)),
-    differenceText:
+    region: getDiagramRegion(
+      [...currentStoneLists, ...nextStoneLists].flat(),
+      shots,
+    ),
+    differenceText: joinParts([
       differenceCount === 0
         ? getText('compare.identical')
         : getText('compare.differences', {count: differenceCount}),
+      moment === 'now' ? null : getText('shot.estimate'),
+    ]),
+    moment,
+    setMoment,
   };
 }

@@ -58,7 +58,12 @@ export function CallItem({record, call, viewModel}: Props): ReactElement {
 
   if (call.order === 0) {
     return (
-      <NextRockCard record={record} editProps={editProps} controls={controls} />
+      <NextRockCard
+        record={record}
+        editProps={editProps}
+        controls={controls}
+        onAnalyze={viewModel.openAnalysis}
+      />
     );
   }
   return (

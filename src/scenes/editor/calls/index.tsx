@@ -28,8 +28,14 @@ export function CallsTab({record}: {record: SituationRecord}): ReactElement {
           <EmptyState
             illustration="bullseye-arrow"
             title={getText('call.none')}
-            message={getText('calls.emptyMessage')}
-          />
+            message={getText('calls.emptyMessage')}>
+            <Button
+              variant="pill"
+              icon="play"
+              label={getText('analysis.open')}
+              onPress={viewModel.openAnalysis}
+            />
+          </EmptyState>
         </ScrollArea>
       ) : (
         <ReorderableList

@@ -18,6 +18,7 @@ export default StyleSheet.create({
     alignItems: 'flex-start',
     gap: spacing.md,
   },
+  cardFooter: {...layouts.wrappingRow, gap: spacing.sm, marginTop: spacing.md},
   cardSummary: {flexGrow: 1, flexBasis: 140},
   cardDiagram: {width: '38%', maxWidth: 160, borderRadius: radii.md},
 

@@ -19,6 +19,7 @@ export interface CallsViewModel {
   hint: string | null;
   menuCall: Call | null;
   addCall: () => void;
+  openAnalysis: () => void;
   editCall: (call: Call) => void;
   moveCall: (fromIndex: number, toIndex: number) => void;
   createMenuItems: (call: Call) => MenuItem[];
@@ -86,6 +87,7 @@ export function useCallsViewModel(record: SituationRecord): CallsViewModel {
     hint: getHint(record),
     menuCall,
     addCall: () => navigation.navigate('CallForm', {situationId}),
+    openAnalysis: () => navigation.navigate('Analysis', {situationId}),
     editCall,
     moveCall,
     createMenuItems,

@@ -1,11 +1,10 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
 import {Field} from 'components/Field';
-import {IconButton} from 'components/IconButton';
 import {TextInput} from 'components/TextInput';
 import {parseInteger} from 'domain/fieldSchemas';
 import {INTEGER_RANGES, type IntegerFieldName} from 'domain/limits';
 import {getText} from 'i18n';
+import {Stepper} from './Stepper';
 import styles from './styles';
 import {useFieldDraft} from './useFieldDraft';
 
@@ -61,6 +60,7 @@ export function IntegerField({
     storeValue(nextValue < min ? null : nextValue);
   }
 
+  const valueText = String(value ?? '');
   const isInvalid = draftText !== null && parseText(draftText) === undefined;
   const canDecrease = value !== null && (value > min || onClear !== undefined);
   return (
@@ -68,30 +68,24 @@ export function IntegerField({
       label={label}
       error={isInvalid ? getText('fields.outOfRange', {min, max}) : undefined}
       style={styles.integerField}>
-      <View style={[styles.stepper, isInvalid && styles.invalid]}>
-        <IconButton
-          icon="minus"
-          label={getText('fields.decrease', {label})}
-          disabled={!canDecrease}
-          onPress={() => applyStep(-1)}
-        />
+      <Stepper
+        label={label}
+        valueText={valueText}
+        canDecrease={canDecrease}
+        canIncrease={value !== max}
+        isInvalid={isInvalid}
+        onStep={applyStep}>
         <TextInput
           selectTextOnFocus
           aria-label={label}
           keyboardType="number-pad"
           placeholder="–"
-          value={draftText ?? String(value ?? '')}
+          value={draftText ?? valueText}
           style={styles.stepperInput}
           onChangeText={handleChangeText}
           onBlur={clearDraft}
         />
-        <IconButton
-          icon="plus"
-          label={getText('fields.increase', {label})}
-          disabled={value === max}
-          onPress={() => applyStep(1)}
-        />
-      </View>
+      </Stepper>
     </Field>
   );
 }

@@ -11,9 +11,11 @@ import {STONES_PER_END} from 'domain/game';
 import {hasUntiedExtraEnd} from 'domain/setupChecks';
 import {SCHEDULED_END_COUNTS, type Hammer, type Situation} from 'domain/types';
 import {formatDiscipline} from 'formatters/game';
+import {formatFeet, formatSeconds} from 'formatters/number';
 import {joinParts} from 'formatters/text';
 import {getText} from 'i18n';
 import {AutosavedTextField} from './AutosavedTextField';
+import {IceSlider} from './IceSlider';
 import {IntegerField} from './IntegerField';
 import styles from './styles';
 import {useDetailsViewModel} from './useDetailsViewModel';
@@ -73,6 +75,11 @@ export function DetailsTab({situation}: {situation: Situation}): ReactElement {
       </Section>
 
       <Section title={getText('details.ice')}>
+        <IceSlider
+          {...bindField('drawTimeSeconds')}
+          formatValue={formatSeconds}
+        />
+        <IceSlider {...bindField('curlMeters')} formatValue={formatFeet} />
         <AutosavedTextField
           {...bindField('iceNote')}
           multiline

@@ -7,5 +7,6 @@ export default StyleSheet.create({
   integerField: {flexGrow: 1, flexBasis: 136},
   stepper: {...surfaces.control, ...layouts.row},
   stepperInput: {flex: 1, fontFamily: fonts.extraBold, textAlign: 'center'},
+  slider: {flex: 1},
   invalid: {borderColor: colors.error},
 });

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {IconButton} from 'components/IconButton';
+import {DiagramControls} from 'components/SheetDiagram/DiagramControls';
 import {getText} from 'i18n';
 import styles from './styles';
 import type {HouseViewModel} from './useHouseViewModel';
@@ -13,14 +14,16 @@ interface Props {
 export function BoardControls({hasStones, viewModel}: Props): ReactElement {
   const {isZoomed, toggleZoom} = viewModel.camera;
   return (
-    <View pointerEvents="box-none" style={styles.boardControls}>
-      <IconButton
-        variant="filled"
-        icon="delete-sweep-outline"
-        label={getText('house.clear')}
-        disabled={!hasStones}
-        onPress={viewModel.requestClear}
-      />
+    <DiagramControls
+      leading={
+        <IconButton
+          variant="filled"
+          icon="delete-sweep-outline"
+          label={getText('house.clear')}
+          disabled={!hasStones}
+          onPress={viewModel.requestClear}
+        />
+      }>
       <View style={isZoomed ? styles.controlRow : styles.controlColumn}>
         <IconButton
           variant="filled"
@@ -35,6 +38,6 @@ export function BoardControls({hasStones, viewModel}: Props): ReactElement {
           onPress={toggleZoom}
         />
       </View>
-    </View>
+    </DiagramControls>
   );
 }

@@ -37,15 +37,7 @@ export default StyleSheet.create({
     backgroundColor: colors.ink,
     borderRadius: radii.md,
   },
-  boardControls: {
-    position: 'absolute',
-    left: 5,
-    right: 5,
-    bottom: 5,
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    justifyContent: 'space-between',
-  },
+
   // The buttons avoid the ice in play: beside the full sheet, or behind a zoomed house.
   controlColumn: {gap: 5},
   controlRow: {flexDirection: 'row', gap: 5},

@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 import type {LayoutChangeEvent, View} from 'react-native';
 import {useAnimatedRef, type AnimatedRef} from 'react-native-reanimated';
 import {useAnnouncement} from 'components/hooks/useAnnouncement';
@@ -25,12 +25,14 @@ import type {
 } from 'domain/types';
 import {formatCount} from 'formatters/count';
 import {getText} from 'i18n';
+import {previewFirstCall, type ShotPreview} from 'simulation';
 import {useBoardCamera, type BoardCamera} from './board/useBoardCamera';
 import {useStoneDrag, type StoneDrag} from './board/useStoneDrag';
 import {useStoneActions, type StoneActions} from './useStoneActions';
 
 export interface HouseViewModel {
   count: CountResult;
+  shot: ShotPreview | undefined;
   protectedStoneIds: string[];
   ruleHint: NoteProps | null;
   selectedStone: Stone | undefined;
@@ -119,6 +121,7 @@ export function useHouseViewModel(
 
   return {
     count,
+    shot: useMemo(() => previewFirstCall(record), [record]),
     protectedStoneIds,
     ruleHint: getRuleHint(record, protectedStoneIds.length),
     selectedStone,

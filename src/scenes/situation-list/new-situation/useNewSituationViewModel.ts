@@ -3,7 +3,7 @@ import {useAppSelector} from 'data/redux/hooks';
 import {selectLastOpenedRecord} from 'data/redux/selectors';
 import {validateText, type TextFieldError} from 'domain/fieldSchemas';
 import type {NewSituationFields} from 'domain/situation';
-import type {Discipline} from 'domain/types';
+import {SITUATION_DEFAULTS, type Discipline} from 'domain/types';
 import {formatDateAndTime} from 'formatters/date';
 import {getText} from 'i18n';
 
@@ -20,12 +20,17 @@ export function useNewSituationViewModel(
   onCreate: (fields: NewSituationFields) => void,
 ): NewSituationViewModel {
   const lastSituation = useAppSelector(selectLastOpenedRecord)?.situation;
+  const {scheduledEndCount, drawTimeSeconds, curlMeters} =
+    lastSituation ?? SITUATION_DEFAULTS;
   const [fields, setFields] = useState<NewSituationFields>(() => ({
     title: getText('situationList.defaultTitle', {
       date: formatDateAndTime(Date.now()),
     }),
     opponent: lastSituation?.opponent ?? '',
     ownColor: lastSituation?.ownColor ?? 'red',
+    scheduledEndCount,
+    drawTimeSeconds,
+    curlMeters,
   }));
   const titleError = validateText('title', fields.title);
   const opponentError = validateText('opponent', fields.opponent);

@@ -1,8 +1,5 @@
-import {
-  convertToSheet,
-  FULL_SHEET_REGION,
-  type Viewport,
-} from 'components/SheetDiagram/viewport';
+import {FULL_SHEET_REGION} from 'components/SheetDiagram/regions';
+import {convertToSheet, type Viewport} from 'components/SheetDiagram/viewport';
 import {clampValue, STONE_RADIUS, type Point} from 'domain/sheet';
 
 /** The clearance, in points, between a revealed stone and the board's edge. */

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
+import {ShotPath} from 'components/SheetDiagram/ShotPath';
 import {convertToScreen} from 'components/SheetDiagram/viewport';
 import {findBadgeAngle} from 'components/Stone/findBadgeAngle';
 import type {Stone} from 'domain/types';
@@ -37,8 +38,11 @@ export function Board({stones, viewModel}: Props): ReactElement {
           <SheetLayer
             key={JSON.stringify(layerViewport)}
             viewport={layerViewport}
-            liveViewport={liveViewport}
-          />
+            liveViewport={liveViewport}>
+            {viewModel.shot && (
+              <ShotPath viewport={layerViewport} shot={viewModel.shot} />
+            )}
+          </SheetLayer>
         ))}
         {stones.map((stone, index) => (
           <BoardStone

@@ -12,8 +12,8 @@ import {
   FULL_SHEET_REGION,
   HOUSE_REGION,
   type Region,
-  type Viewport,
-} from 'components/SheetDiagram/viewport';
+} from 'components/SheetDiagram/regions';
+import type {Viewport} from 'components/SheetDiagram/viewport';
 import type {Point} from 'domain/sheet';
 import {MOTION_DURATION_MS} from 'theme';
 import {clampViewport, revealPosition} from './camera';
