@@ -80,14 +80,14 @@ export function formatHit({
   ) {
     return null;
   }
-  const offsetX = firstContact.shooterPosition.x - firstContact.stone.x;
-  const thickness = 1 - Math.abs(offsetX) / STONE_DIAMETER;
+  const {lateralOffset} = firstContact;
+  const thickness = 1 - Math.abs(lateralOffset) / STONE_DIAMETER;
   return joinParts([
     thickness >= MIN_NOSE_HIT_THICKNESS
       ? getText('shot.noseHit')
       : getText('shot.thickness', {
           percentage: formatPercentage(thickness),
-          side: formatSide(offsetX),
+          side: formatSide(lateralOffset),
         }),
     outcome.shooter ? null : getText('shot.shooterLeaves'),
   ]);

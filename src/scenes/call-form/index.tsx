@@ -48,9 +48,11 @@ export function CallFormScene({record, callId}: Props): ReactElement {
       />
       <View style={styles.panels}>
         {isSplit && (
-          <ScrollArea contentContainerStyle={styles.targetPanel}>
-            {targetPicker}
-          </ScrollArea>
+          <View style={styles.panel}>
+            <ScrollArea contentContainerStyle={styles.targetPanel}>
+              {targetPicker}
+            </ScrollArea>
+          </View>
         )}
         <View style={styles.panel}>
           <ScrollArea>

@@ -4,7 +4,6 @@ import {advanceBody, type Body} from '../physics/body';
 import type {Delivery} from '../physics/types';
 import {playShot, type ShotOutcome, type ShotSetup} from './shot';
 
-const KEYFRAME_INTERVAL_SECONDS = 0.25;
 /** The shooter's track begins just before it reaches the hog line. */
 const TRACK_START_Y = HOG_LINE_Y + STONE_DIAMETER;
 
@@ -23,22 +22,41 @@ export interface Track {
   strikerId: string | undefined;
 }
 
+interface FirstContact {
+  stone: SheetStone;
+  shooterPosition: Keyframe;
+  /** From the stone to the shooter's line of travel: 0 on the nose, positive to the skip's right. */
+  lateralOffset: number;
+}
+
 export interface ShotTrace {
   outcome: ShotOutcome;
   /** One for each stone that moved, the shooter first. */
   tracks: Track[];
-  firstContact: {stone: SheetStone; shooterPosition: Keyframe} | null;
+  firstContact: FirstContact | null;
 }
 
-/** Plays a shot and records the paths of its stones. */
-export function traceShot(setup: ShotSetup, delivery: Delivery): ShotTrace {
+function describeContact(shooter: Body, stone: SheetStone): FirstContact {
+  const {x, y, velocityX, velocityY, eventTime} = shooter;
+  const lateralOffset =
+    ((y - stone.y) * velocityX - (x - stone.x) * velocityY) /
+    Math.hypot(velocityX, velocityY);
+  return {stone, shooterPosition: {time: eventTime, x, y}, lateralOffset};
+}
+
+/** Plays a shot and records the paths of its stones, with a keyframe at each event and between. */
+export function traceShot(
+  setup: ShotSetup,
+  delivery: Delivery,
+  keyframeIntervalSeconds = 0.25,
+): ShotTrace {
   const identities = [
     {id: setup.shooterId, color: setup.thrower},
     ...setup.stones,
   ];
   const keyframeLists = identities.map((): Keyframe[] => []);
   let finalBodies: Body[] = [];
-  let firstContact: ShotTrace['firstContact'] = null;
+  let firstContact: FirstContact | null = null;
   let previousEventTime = 0;
 
   function sampleKeyframe(body: Body, time: number): Keyframe {
@@ -55,7 +73,7 @@ export function traceShot(setup: ShotSetup, delivery: Delivery): ShotTrace {
           for (
             let time = previousEventTime;
             time < eventTime;
-            time += KEYFRAME_INTERVAL_SECONDS
+            time += keyframeIntervalSeconds
           ) {
             keyframeLists[index].push(sampleKeyframe(body, time));
           }
@@ -63,10 +81,10 @@ export function traceShot(setup: ShotSetup, delivery: Delivery): ShotTrace {
         }
       });
       if (contactBody) {
-        firstContact ??= {
-          stone: setup.stones[bodies.indexOf(contactBody) - 1],
-          shooterPosition: sampleKeyframe(bodies[0], eventTime),
-        };
+        firstContact ??= describeContact(
+          bodies[0],
+          setup.stones[bodies.indexOf(contactBody) - 1],
+        );
       }
       previousEventTime = eventTime;
       finalBodies = bodies;
