@@ -118,7 +118,7 @@ export default defineConfig(
     },
   },
   defineLayer('domain', 'joi'),
-  defineLayer('simulation', 'domain|d3-random'),
+  defineLayer('simulation', 'domain'),
   defineLayer('formatters', 'domain|simulation|i18n|dayjs', [
     SIMULATION_TYPES_ONLY,
   ]),

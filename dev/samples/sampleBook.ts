@@ -149,7 +149,7 @@ export function createSampleBook(): SituationRecord[] {
           turn: 'out',
           weight: 'peel',
           purpose: 'Show why the corner guard stays',
-          targetX: 1.25,
+          targetX: 0.95,
           targetY: 3.2,
         },
         {

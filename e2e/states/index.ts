@@ -1,4 +1,4 @@
-import {listPlaybackStates} from './analysisStates';
+import {listEstimateStates, listPlaybackStates} from './analysisStates';
 import {listBookStates} from './bookStates';
 import {listBriefStates, listCompareStates} from './briefStates';
 import {
@@ -17,6 +17,7 @@ export function listStates(texts: Texts) {
     listDetailsStates,
     listBriefStates,
     listCompareStates,
+    listEstimateStates,
     listPlaybackStates,
   ].flatMap(listGroup => listGroup(texts));
 }

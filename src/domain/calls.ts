@@ -38,7 +38,7 @@ export function canAddCall(record: SituationRecord): boolean {
   return record.calls.length < MAX_CALL_COUNT;
 }
 
-/** Follows the stone order when it is known, and otherwise alternates the calls. */
+/** By the stone order when it is known, then by the call at `callIndex`, then by alternation. */
 export function getDefaultThrower(
   {situation, calls}: SituationRecord,
   callIndex: number,
@@ -47,7 +47,11 @@ export function getDefaultThrower(
     callIndex > 0
       ? getOpposingColor(calls[callIndex - 1].thrower)
       : situation.ownColor;
-  return getScheduledStone(situation, callIndex)?.thrower ?? alternatingThrower;
+  return (
+    getScheduledStone(situation, callIndex)?.thrower ??
+    calls.at(callIndex)?.thrower ??
+    alternatingThrower
+  );
 }
 
 /** The initial form values of a call appended to `record`. */

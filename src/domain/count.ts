@@ -1,23 +1,34 @@
-import {EPSILON_METERS, getDistanceToButton, isInHouse} from './sheet';
+import {
+  EPSILON_METERS,
+  getDistanceToButton,
+  isInHouse,
+  MAX_HOUSE_DISTANCE,
+} from './sheet';
 import type {SheetStone, StoneColor} from './types';
 
 const MEASURE_TOLERANCE_METERS = 0.005;
 
-export interface CountResult {
+export interface Score {
   scoringColor: StoneColor | 'none' | 'measure';
   count: number;
+}
+
+export interface CountResult extends Score {
   /** Nearest to the button first. */
   lyingStoneIds: string[];
   /** The first point after shot rock that needs a measure: 2, 3 and so on. */
   measuredPoint: number | null;
 }
 
-function isTooCloseToCall(first: SheetStone, second: SheetStone): boolean {
+function isTooCloseToCall(
+  firstDistance: number,
+  secondDistance: number,
+): boolean {
   'worklet';
-  const gap = Math.abs(
-    getDistanceToButton(first) - getDistanceToButton(second),
+  return (
+    Math.abs(firstDistance - secondDistance) <
+    MEASURE_TOLERANCE_METERS - EPSILON_METERS
   );
-  return gap < MEASURE_TOLERANCE_METERS - EPSILON_METERS;
 }
 
 /** Ids break a tie, so that the result does not depend on the order of the input. */
@@ -32,50 +43,52 @@ export function compareByDistance(
   );
 }
 
-function createZeroCount(scoringColor: 'none' | 'measure'): CountResult {
+/** Does not sort, because it runs after every sampled shot. */
+export function calculateScore(stones: readonly SheetStone[]): Score {
   'worklet';
-  return {scoringColor, count: 0, lyingStoneIds: [], measuredPoint: null};
+  const distances: Record<StoneColor, number[]> = {red: [], yellow: []};
+  for (const stone of stones) {
+    const distance = getDistanceToButton(stone);
+    if (distance <= MAX_HOUSE_DISTANCE) {
+      distances[stone.color].push(distance);
+    }
+  }
+  if (distances.red.length + distances.yellow.length === 0) {
+    return {scoringColor: 'none', count: 0};
+  }
+
+  const redDistance = Math.min(...distances.red);
+  const yellowDistance = Math.min(...distances.yellow);
+  const scoringColor = redDistance < yellowDistance ? 'red' : 'yellow';
+  const maxDistance = Math.max(redDistance, yellowDistance) - EPSILON_METERS;
+  const count = distances[scoringColor].filter(
+    distance => distance < maxDistance,
+  ).length;
+  return count <= 1 && isTooCloseToCall(redDistance, yellowDistance)
+    ? {scoringColor: 'measure', count: 0}
+    : {scoringColor, count};
 }
 
 export function calculateCount(stones: readonly SheetStone[]): CountResult {
   'worklet';
+  const {scoringColor, count} = calculateScore(stones);
   const houseStones = stones.filter(isInHouse).sort(compareByDistance);
-  if (houseStones.length === 0) {
-    return createZeroCount('none');
-  }
-
-  const scoringColor = houseStones[0].color;
   const scoringStones = houseStones.filter(
     stone => stone.color === scoringColor,
   );
   const opposingStone = houseStones.find(stone => stone.color !== scoringColor);
-  if (!opposingStone) {
-    const lyingStoneIds = scoringStones.map(stone => stone.id);
-    return {
-      scoringColor,
-      count: lyingStoneIds.length,
-      lyingStoneIds,
-      measuredPoint: null,
-    };
-  }
-  if (
-    opposingStone === houseStones[1] &&
-    isTooCloseToCall(houseStones[0], opposingStone)
-  ) {
-    return createZeroCount('measure');
-  }
-
-  const maxDistance = getDistanceToButton(opposingStone) - EPSILON_METERS;
-  const lyingStoneIds = scoringStones
-    .filter(stone => getDistanceToButton(stone) < maxDistance)
-    .map(stone => stone.id);
+  const opposingDistance = opposingStone
+    ? getDistanceToButton(opposingStone)
+    : Infinity;
   const measuredIndex = scoringStones.findIndex(
-    (stone, index) => index > 0 && isTooCloseToCall(stone, opposingStone),
+    (stone, index) =>
+      index > 0 &&
+      isTooCloseToCall(getDistanceToButton(stone), opposingDistance),
   );
   return {
     scoringColor,
-    count: lyingStoneIds.length,
-    lyingStoneIds,
+    count,
+    lyingStoneIds: scoringStones.slice(0, count).map(stone => stone.id),
     measuredPoint: measuredIndex === -1 ? null : measuredIndex + 1,
   };
 }

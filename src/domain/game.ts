@@ -36,6 +36,13 @@ export function isEndComplete(
   );
 }
 
+export function isLastStone(situation: Situation, callIndex: number): boolean {
+  return (
+    getStoneNumber(situation, callIndex) ===
+    STONES_PER_END[situation.discipline]
+  );
+}
+
 export function getScheduledStone(
   situation: Situation,
   callIndex: number,
@@ -69,4 +76,34 @@ export function countRemainingEnds({
   scheduledEndCount,
 }: Situation): number {
   return Math.max(1, scheduledEndCount - endNumber + 1);
+}
+
+export function hasUntiedExtraEnd(situation: Situation): boolean {
+  return isExtraEnd(situation) && situation.ownScore !== situation.oppScore;
+}
+
+/** The scoreboard from one team's side, at the start of an end. */
+export interface GameState {
+  discipline: Discipline;
+  endsRemaining: number;
+  scoreDifference: number;
+  hasHammer: boolean;
+}
+
+/** Null when the hammer or the number of ends to play is unknown. */
+export function getGameState(
+  situation: Situation,
+  color: StoneColor,
+): GameState | null {
+  const {discipline, hammer, ownColor, ownScore, oppScore} = situation;
+  if (hammer === 'unknown' || hasUntiedExtraEnd(situation)) {
+    return null;
+  }
+  return {
+    discipline,
+    endsRemaining: countRemainingEnds(situation),
+    scoreDifference:
+      color === ownColor ? ownScore - oppScore : oppScore - ownScore,
+    hasHammer: hammer === color,
+  };
 }

@@ -12,6 +12,7 @@ import {
   SCHEDULED_END_COUNTS,
   SCHEMA_VERSION,
   SITUATION_DEFAULTS,
+  SKILL_LEVELS,
   STONE_COLORS,
   TURNS,
   WEIGHTS,
@@ -145,6 +146,10 @@ const settingsSchema = Joi.object<Settings>({
   boardOrientation: addDefault(
     Joi.valid(...BOARD_ORIENTATIONS),
     DEFAULT_SETTINGS.boardOrientation,
+  ),
+  skillLevel: addDefault(
+    Joi.valid(...SKILL_LEVELS),
+    DEFAULT_SETTINGS.skillLevel,
   ),
 });
 

@@ -1,8 +1,8 @@
 // Each check finds a setup that cannot occur in a game. Scenes show it as a
 // hint and never block the edit.
-import {getScheduledStone, isEndComplete, isExtraEnd} from './game';
+import {getScheduledStone, isEndComplete} from './game';
 import {countStones} from './stones';
-import {STONE_COLORS, type Situation, type SituationRecord} from './types';
+import {STONE_COLORS, type SituationRecord} from './types';
 
 export function hasMoreStonesThanThrown({
   situation,
@@ -42,8 +42,4 @@ export function hasFirstCallOutOfTurn({
 }: SituationRecord): boolean {
   const thrower = getScheduledStone(situation, 0)?.thrower ?? null;
   return thrower !== null && calls.length > 0 && calls[0].thrower !== thrower;
-}
-
-export function hasUntiedExtraEnd(situation: Situation): boolean {
-  return isExtraEnd(situation) && situation.ownScore !== situation.oppScore;
 }

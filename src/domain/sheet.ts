@@ -32,6 +32,10 @@ export const MIN_IN_PLAY_Y: number = BACK_LINE_Y - STONE_RADIUS;
 /** Absorbs IEEE 754 error at a boundary: 0.69 - 0.4 < 0.29 is true. */
 export const EPSILON_METERS = 1e-9;
 
+/** A stone whose center is within this distance of the button touches the house. */
+export const MAX_HOUSE_DISTANCE: number =
+  RING_RADII.twelveFoot + STONE_RADIUS + EPSILON_METERS;
+
 export function getDistance(first: Point, second: Point): number {
   'worklet';
   const deltaX = first.x - second.x;
@@ -58,7 +62,7 @@ export function isTouchingRing(position: Point, ringRadius: number): boolean {
 /** The twelve-foot ends at the back line, so a stone in the house is in play. */
 export function isInHouse(position: Point): boolean {
   'worklet';
-  return isTouchingRing(position, RING_RADII.twelveFoot);
+  return getDistanceToButton(position) <= MAX_HOUSE_DISTANCE;
 }
 
 export function clampValue(value: number, min: number, max: number): number {

@@ -29,6 +29,9 @@ export const SCHEDULED_END_COUNTS = [6, 8, 10] as const;
 export const BOARD_ORIENTATIONS = ['skipView', 'throwerView'] as const;
 export type BoardOrientation = (typeof BOARD_ORIENTATIONS)[number];
 
+export const SKILL_LEVELS = ['club', 'competitive', 'elite'] as const;
+export type SkillLevel = (typeof SKILL_LEVELS)[number];
+
 /** Both describe a draw to the button. */
 export interface IceConditions {
   /** From hog line to hog line. */
@@ -112,10 +115,12 @@ export interface Settings {
   noticeAcknowledged: boolean;
   lastOpenedSituationId: string | null;
   boardOrientation: BoardOrientation;
+  skillLevel: SkillLevel;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
   noticeAcknowledged: false,
   lastOpenedSituationId: null,
   boardOrientation: 'skipView',
+  skillLevel: 'competitive',
 };

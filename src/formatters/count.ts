@@ -1,7 +1,5 @@
-import type {CountResult} from 'domain/count';
+import type {CountResult, Score} from 'domain/count';
 import {getText} from 'i18n';
-
-type Score = Pick<CountResult, 'scoringColor' | 'count'>;
 
 export function formatCount({scoringColor, count}: Score): string {
   return getText(`count.${scoringColor}`, {points: count});

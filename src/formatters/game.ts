@@ -1,5 +1,9 @@
-import {countRemainingEnds, isExtraEnd, type ScheduledStone} from 'domain/game';
-import {hasUntiedExtraEnd} from 'domain/setupChecks';
+import {
+  countRemainingEnds,
+  hasUntiedExtraEnd,
+  isExtraEnd,
+  type ScheduledStone,
+} from 'domain/game';
 import type {Situation} from 'domain/types';
 import {getText} from 'i18n';
 import {formatNumberInWords} from './number';

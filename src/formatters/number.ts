@@ -29,3 +29,18 @@ export function formatFeet(meters: number): string {
 export function formatPercentage(fraction: number): string {
   return getText('units.percentage', {value: Math.round(100 * fraction)});
 }
+
+/** Rounds fractions that sum to 1 into whole percentages that sum to 100, by largest remainder. */
+export function roundToPercentages(fractions: number[]): number[] {
+  const percentages = fractions.map(fraction => Math.floor(100 * fraction));
+  const shortfall =
+    100 - percentages.reduce((sum, percentage) => sum + percentage, 0);
+  const getRemainder = (index: number): number =>
+    100 * fractions[index] - percentages[index];
+  const raisedIndexes = [...fractions.keys()]
+    .sort((first, second) => getRemainder(second) - getRemainder(first))
+    .slice(0, shortfall);
+  return percentages.map(
+    (percentage, index) => percentage + (raisedIndexes.includes(index) ? 1 : 0),
+  );
+}

@@ -1,5 +1,6 @@
 import {isHittingWeight} from 'domain/calls';
 import {RING_RADII, STONE_DIAMETER} from 'domain/sheet';
+import type {SkillLevel} from 'domain/types';
 import {getText} from 'i18n';
 import type {AimedDelivery, ShotPreview} from 'simulation';
 import {formatPercentage, formatSeconds} from './number';
@@ -91,4 +92,10 @@ export function formatHit({
         }),
     outcome.shooter ? null : getText('shot.shooterLeaves'),
   ]);
+}
+
+export function formatEstimateCaption(skillLevel: SkillLevel): string {
+  return getText('skill.estimate', {
+    level: getText(`skill.level.${skillLevel}`),
+  });
 }

@@ -1,3 +1,16 @@
+export {previewMisses, type Miss} from './analysis/misses';
+export {createObjective, isRankedByWinProbability} from './analysis/objective';
+export {
+  sampleOutcomes,
+  type OutcomeDistribution,
+} from './analysis/outcomeDistribution';
+export type {SearchProblem} from './analysis/candidates';
+export {searchShots, type Suggestion} from './analysis/search';
+export type {Task} from './analysis/task';
+export {
+  getWinProbability,
+  getWinProbabilityAfterEnd,
+} from './analysis/winProbability';
 export {solveDelivery, type ShotRequest} from './physics/aim';
 export {createIceModel} from './physics/ice';
 export {simulateDelivery} from './physics/simulateDelivery';

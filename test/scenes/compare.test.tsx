@@ -111,3 +111,15 @@ test('"After next rock" shows the count that each first call leaves', async () =
   );
   expect(screen.getAllByTestId('side-heading')[1]).toHaveTextContent(/Red 1/);
 });
+
+test('shows the odds of each side that has a playable first call', async () => {
+  const plan = buildRecord({
+    title: 'Plan B',
+    duplicatedFromId: source.situation.id,
+    calls: [createRequest('draw', 'in', 0, 0)],
+  });
+
+  await renderCompare(plan, [source]);
+
+  expect(screen.getAllByText(/^Comes off as called/)).toHaveLength(1);
+});

@@ -1,6 +1,9 @@
 export default {
   title: 'Analysis',
   open: 'Analyze',
+  tab: {outcomes: 'Odds', misses: 'Misses', suggestions: 'Ideas'},
+  needsShot:
+    'There is no call with a target at this step. Ideas can suggest one.',
   play: 'Play',
   pause: 'Pause',
   previous: 'Previous rock',

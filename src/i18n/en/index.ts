@@ -5,6 +5,7 @@ import common from './common';
 import compare from './compare';
 import curling from './curling';
 import editor from './editor';
+import estimates from './estimates';
 import shot from './shot';
 import situationList from './situationList';
 
@@ -12,6 +13,7 @@ export default {
   ...common,
   ...curling,
   ...editor,
+  ...estimates,
   ...shot,
   analysis,
   brief,

@@ -10,7 +10,7 @@ export function StepNotes({
 }: {
   viewModel: AnalysisViewModel;
 }): ReactElement {
-  const {warnings, callWithoutTarget, isEditable, record} = viewModel;
+  const {warnings, callWithoutTarget, isEditable} = viewModel;
   return (
     <>
       {warnings.map(warning => (
@@ -22,13 +22,6 @@ export function StepNotes({
           icon="map-marker-plus-outline"
           label={getText('callForm.setTarget')}
           onPress={() => viewModel.openCallForm(callWithoutTarget.id)}
-        />
-      )}
-      {record.calls.length === 0 && isEditable && (
-        <Button
-          icon="plus"
-          label={getText('call.add')}
-          onPress={viewModel.openCallForm}
         />
       )}
     </>

@@ -39,8 +39,9 @@ export type ShotKind =
   | 'multipleTakeout'
   | 'ownTakeout';
 
-function isFrozenTo(shooter: Point, stone: Point): boolean {
+function isFrozenTo(shooter: SheetStone, stone: SheetStone): boolean {
   return (
+    shooter.color !== stone.color &&
     shooter.y - stone.y > STONE_RADIUS &&
     getDistance(shooter, stone) < MAX_FREEZE_DISTANCE_METERS
   );
@@ -54,7 +55,10 @@ function isCoveredBy(shooter: Point, stone: Point): boolean {
   );
 }
 
-function classifyDraw(shooter: Point | null, stones: SheetStone[]): ShotKind {
+function classifyDraw(
+  shooter: SheetStone | null,
+  stones: SheetStone[],
+): ShotKind {
   if (!shooter) {
     return 'throwThrough';
   }

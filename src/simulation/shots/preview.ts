@@ -22,10 +22,11 @@ export interface ShotPreview extends ShotTrace {
   warning: ShotWarning | null;
 }
 
-function findWarning(
+export function findWarning(
   {firstContact, outcome, tracks}: ShotTrace,
-  target: Point,
+  request: ShotRequest,
 ): ShotWarning | null {
+  const target = {x: request.targetX, y: request.targetY};
   if (firstContact) {
     const isBeforeTarget = firstContact.shooterPosition.y > target.y;
     return isBeforeTarget &&
@@ -60,6 +61,6 @@ export function previewShot(
     delivery,
     markerPosition: isTargetOnStone ? firstContact.shooterPosition : target,
     kind: outcome.violatedRule ? null : classifyShot(setup, trace),
-    warning: findWarning(trace, target),
+    warning: findWarning(trace, request),
   };
 }

@@ -10,22 +10,31 @@ import {
 } from 'components/SheetDiagram/regions';
 import {SheetFrame} from 'components/SheetDiagram/SheetFrame';
 import {ShotPath} from 'components/SheetDiagram/ShotPath';
+import type {Point} from 'domain/sheet';
 import {formatDiagramLabel} from 'formatters/stone';
+import {ShooterScatter} from './ShooterScatter';
 import {ShotAnimation} from './ShotAnimation';
 import styles from './styles';
 import type {Playback} from './usePlayback';
 
+interface Props {
+  playback: Playback;
+  scatterPositions: Point[] | undefined;
+}
+
 export function PlaybackDiagram({
   playback,
-}: {
-  playback: Playback;
-}): ReactElement {
-  const {sequence, stones, shot, isMidShot} = playback;
+  scatterPositions,
+}: Props): ReactElement {
+  const {sequence, stepIndex, variation, stones, shot, isMidShot} = playback;
   const [isExpanded, setIsExpanded] = useState(false);
   // One region for the whole sequence keeps the house still between steps.
   const region = isExpanded
     ? IN_PLAY_REGION
-    : getDiagramRegion(sequence.positions.flat(), sequence.shots);
+    : getDiagramRegion(
+        [...sequence.positions, variation?.shot.outcome.stones ?? []].flat(),
+        [...sequence.shots, variation?.shot],
+      );
   const movingShot = isMidShot ? shot : undefined;
   const stationaryStones = stones.filter(
     stone => !movingShot?.tracks.some(track => track.stoneId === stone.id),
@@ -46,6 +55,12 @@ export function PlaybackDiagram({
               viewport={viewport}
               stones={stationaryStones}
               hidesMarks={isMidShot}>
+              {scatterPositions && !isMidShot && (
+                <ShooterScatter
+                  viewport={viewport}
+                  positions={scatterPositions}
+                />
+              )}
               {shot && (
                 <ShotPath
                   viewport={viewport}
@@ -56,7 +71,7 @@ export function PlaybackDiagram({
             </SheetDiagram>
             {movingShot && (
               <ShotAnimation
-                key={playback.animationKey}
+                key={`${stepIndex}:${variation?.label}`}
                 viewport={viewport}
                 shot={movingShot}
                 isPlaying={playback.isPlaying}

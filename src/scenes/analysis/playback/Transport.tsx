@@ -22,8 +22,14 @@ interface Props {
 
 function describeStep(
   {situation, calls}: SituationRecord,
-  {stepIndex}: Playback,
+  {stepIndex, variation}: Playback,
 ): {title: string; caption: string} {
+  if (variation) {
+    return {
+      title: formatCallName(variation.shot.request),
+      caption: variation.label,
+    };
+  }
   const call = isEndComplete(situation, stepIndex)
     ? undefined
     : calls.at(stepIndex);
@@ -80,7 +86,7 @@ export function Transport({record, playback}: Props): ReactElement {
           variant="filled"
           icon="skip-next"
           label={getText('analysis.next')}
-          disabled={!playback.canStepForward}
+          disabled={!shot}
           onPress={playback.stepForward}
         />
       </View>

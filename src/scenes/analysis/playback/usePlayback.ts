@@ -3,29 +3,42 @@ import {useStableCallback} from 'components/hooks/useStableCallback';
 import type {SheetStone, SituationRecord} from 'domain/types';
 import {previewSequence, type Sequence, type ShotPreview} from 'simulation';
 
+/** A miss or a suggestion, shown in place of the step's call. */
+interface Variation {
+  label: string;
+  shot: ShotPreview;
+}
+
 interface PlaybackState {
   stepIndex: number;
-  phase: 'ready' | 'playing' | 'paused';
+  /** Only a variation is ever finished; a call advances the step instead. */
+  phase: 'ready' | 'playing' | 'paused' | 'finished';
+  variation?: Variation;
 }
 
 export interface Playback {
   sequence: Sequence;
-  /** The number of calls played before the displayed position. */
   stepIndex: number;
+  calledShot: ShotPreview | undefined;
+  variation: Variation | undefined;
+  /** The displayed position, and the number of stones played to reach it. */
   stones: SheetStone[];
+  playedCount: number;
+  /** The shot about to be played from the displayed position. */
   shot: ShotPreview | undefined;
-  /** Differs between any two shots that can play one after the other. */
-  animationKey: string;
   isPlaying: boolean;
   /** True while playing or paused. */
   isMidShot: boolean;
   canPlay: boolean;
   canStepBack: boolean;
-  canStepForward: boolean;
   togglePlaying: () => void;
   stepBack: () => void;
   stepForward: () => void;
   finishShot: () => void;
+  showVariation: (
+    variation: Variation | undefined,
+    shouldPlay?: boolean,
+  ) => void;
 }
 
 export function usePlayback(record: SituationRecord): Playback {
@@ -34,44 +47,70 @@ export function usePlayback(record: SituationRecord): Playback {
     stepIndex: 0,
     phase: 'ready',
   });
+  const {phase, variation} = state;
   const shotCount = sequence.shots.length;
   const stepIndex = Math.min(state.stepIndex, shotCount);
-  const shot = sequence.shots.at(stepIndex);
-  const isPlaying = state.phase === 'playing';
-  const isMidShot = isPlaying || state.phase === 'paused';
+  const calledShot = sequence.shots.at(stepIndex);
+  const activeShot = variation?.shot ?? calledShot;
+  const finishedShot = phase === 'finished' ? activeShot : undefined;
+  const isPlaying = phase === 'playing';
+
+  function stepForward(): void {
+    setState(
+      variation
+        ? {...state, phase: 'finished'}
+        : {stepIndex: stepIndex + 1, phase: 'ready'},
+    );
+  }
 
   const finishShot = useStableCallback(() => {
     // Playback stops after a violation, so that its explanation can be read.
-    const shouldContinue =
-      stepIndex + 1 < shotCount && !shot?.outcome.violatedRule;
-    setState({
-      stepIndex: stepIndex + 1,
-      phase: shouldContinue ? 'playing' : 'ready',
-    });
+    if (
+      variation ||
+      stepIndex + 1 === shotCount ||
+      calledShot?.outcome.violatedRule
+    ) {
+      stepForward();
+    } else {
+      setState({stepIndex: stepIndex + 1, phase: 'playing'});
+    }
   });
+
+  const showVariation = useStableCallback(
+    (nextVariation: Variation | undefined, shouldPlay?: boolean) =>
+      setState({
+        stepIndex,
+        phase: shouldPlay ? 'playing' : 'ready',
+        variation: nextVariation,
+      }),
+  );
 
   return {
     sequence,
     stepIndex,
-    stones: sequence.positions[stepIndex],
-    shot,
-    animationKey: String(stepIndex),
+    calledShot,
+    variation,
+    stones: finishedShot?.outcome.stones ?? sequence.positions[stepIndex],
+    playedCount: finishedShot ? stepIndex + 1 : stepIndex,
+    shot: finishedShot ? undefined : activeShot,
     isPlaying,
-    isMidShot,
-    canPlay: shotCount > 0,
-    canStepBack: stepIndex > 0 || isMidShot,
-    canStepForward: shot !== undefined,
+    isMidShot: isPlaying || phase === 'paused',
+    canPlay: shotCount > 0 || variation !== undefined,
+    canStepBack: stepIndex > 0 || phase !== 'ready',
     togglePlaying: () =>
       setState({
-        stepIndex: shot ? stepIndex : 0,
+        variation,
+        stepIndex: activeShot ? stepIndex : 0,
         phase: isPlaying ? 'paused' : 'playing',
       }),
     stepBack: () =>
-      setState({
-        stepIndex: isMidShot ? stepIndex : stepIndex - 1,
-        phase: 'ready',
-      }),
-    stepForward: () => setState({stepIndex: stepIndex + 1, phase: 'ready'}),
+      setState(
+        phase === 'ready'
+          ? {stepIndex: stepIndex - 1, phase}
+          : {...state, phase: 'ready'},
+      ),
+    stepForward,
     finishShot,
+    showVariation,
   };
 }

@@ -11,6 +11,7 @@ import {ShotDiagram} from 'components/SheetDiagram/ShotDiagram';
 import {Text} from 'components/Text';
 import type {SituationRecord} from 'domain/types';
 import {getText} from 'i18n';
+import {SideOutcomes} from './SideOutcomes';
 import styles from './styles';
 import {
   MOMENTS,
@@ -83,6 +84,7 @@ export function SideBySide({records, onOpen}: Props): ReactElement {
             )}
           </Card>
         ))}
+        {renderRow(({shot}) => shot && <SideOutcomes shot={shot} />)}
       </ScrollArea>
       <Footer>
         {renderRow(({record}) => (

@@ -7,8 +7,7 @@ import {
   createTeamSegments,
   SegmentedField,
 } from 'components/SegmentedControl/SegmentedField';
-import {STONES_PER_END} from 'domain/game';
-import {hasUntiedExtraEnd} from 'domain/setupChecks';
+import {hasUntiedExtraEnd, STONES_PER_END} from 'domain/game';
 import {SCHEDULED_END_COUNTS, type Hammer, type Situation} from 'domain/types';
 import {formatDiscipline} from 'formatters/game';
 import {formatFeet, formatSeconds} from 'formatters/number';

@@ -1,0 +1,32 @@
+import type {ReactElement} from 'react';
+import {Card} from 'components/Card';
+import {CardTitle} from 'components/Card/CardTitle';
+import {OutcomeChart} from 'components/OutcomeChart';
+import {Text} from 'components/Text';
+import {formatEstimateCaption} from 'formatters/shot';
+import {getText} from 'i18n';
+import type {AnalysisViewModel} from '../useAnalysisViewModel';
+import {WinProbabilityCard} from './WinProbabilityCard';
+
+export function OutcomesPanel({
+  analysis,
+}: {
+  analysis: AnalysisViewModel;
+}): ReactElement {
+  return (
+    <>
+      <Card>
+        <CardTitle
+          title={getText('odds.title')}
+          caption={formatEstimateCaption(analysis.skillLevel)}
+        />
+        {analysis.playback.calledShot ? (
+          <OutcomeChart {...analysis.distribution} />
+        ) : (
+          <Text color="muted">{getText('analysis.needsShot')}</Text>
+        )}
+      </Card>
+      <WinProbabilityCard situation={analysis.record.situation} />
+    </>
+  );
+}
