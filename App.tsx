@@ -9,16 +9,28 @@ import {
 import {Provider as StoreProvider} from 'react-redux';
 import {OverlayProvider} from 'components/Overlay/OverlayProvider';
 import {ToastProvider} from 'components/Toast';
-import {createAppStore} from 'data/redux/store';
+import {createAppStore, type AppStore} from 'data/redux/store';
+import {applyLanguage} from 'i18n';
 import {RootNavigator} from 'scenes';
 import {Shell} from 'scenes/shell';
 import {ServicesContext} from 'services/context';
 import type {Services} from 'services/types';
 
+function createLocalizedStore({fileSystem, locale}: Services): AppStore {
+  const store = createAppStore(fileSystem);
+  const systemLanguageCodes = locale.listLanguageCodes();
+  const syncLanguage = (): void =>
+    applyLanguage(store.getState().settings.language, systemLanguageCodes);
+  syncLanguage();
+  // Subscribed before any component, so each renders in the new language.
+  store.subscribe(syncLanguage);
+  return store;
+}
+
 export function App({services}: {services: Services}): ReactElement {
-  const [store, setStore] = useState(() => createAppStore(services.fileSystem));
+  const [store, setStore] = useState(() => createLocalizedStore(services));
   // redux-persist loads only once, so a retry needs a new store.
-  const retryLoad = (): void => setStore(createAppStore(services.fileSystem));
+  const retryLoad = (): void => setStore(createLocalizedStore(services));
 
   return (
     <ServicesContext value={services}>

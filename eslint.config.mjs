@@ -124,7 +124,7 @@ export default defineConfig(
   ]),
   defineLayer(
     'data',
-    'domain|simulation|services/types|@reduxjs/toolkit|react-redux|redux-persist|uuid|joi',
+    'domain|simulation|services/types|@reduxjs/toolkit|react-redux|redux-persist|uuid|joi|dayjs',
   ),
   defineLayer(
     'components',

@@ -2,6 +2,7 @@ import {createRoot} from 'react-dom/client';
 import type {Services} from 'services/types';
 import {App} from '../App';
 import {browserBackButton} from './stand-ins/backButton';
+import {browserDocuments} from './stand-ins/documents';
 import {createBrowserFileSystem} from './stand-ins/fileSystem';
 import {browserImageCapture} from './stand-ins/imageCapture';
 import {browserSharing} from './stand-ins/sharing';
@@ -22,6 +23,10 @@ const services: Services = {
   imageCapture: browserImageCapture,
   sharing: browserSharing,
   backButton: browserBackButton,
+  documents: browserDocuments,
+  locale: {
+    listLanguageCodes: () => navigator.languages.map(tag => tag.split('-')[0]),
+  },
   haptics: {playImpact: () => undefined},
 };
 

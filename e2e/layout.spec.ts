@@ -1,8 +1,7 @@
 import {expect} from '@playwright/test';
-import en from '../src/i18n/en';
 import {findLayoutDefects} from './findLayoutDefects';
-import {listStates} from './states';
-import {openState} from './states/types';
+import {STATES_BY_LOCALE} from './states';
+import {openState, type AppState} from './states/types';
 import {getButton, test} from './support';
 
 const VIEWPORTS = [
@@ -13,7 +12,14 @@ const VIEWPORTS = [
   {width: 1024, height: 768},
 ];
 
-for (const state of listStates(en).filter(({primaryAction}) => primaryAction)) {
+for (const [locale, states] of Object.entries(STATES_BY_LOCALE)) {
+  test.describe(locale, () => {
+    test.use({locale});
+    states.filter(({primaryAction}) => primaryAction).forEach(defineLayoutTest);
+  });
+}
+
+function defineLayoutTest(state: AppState) {
   test(`${state.name} fits every screen size at 100% and 200% text`, async ({
     page,
   }) => {

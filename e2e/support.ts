@@ -117,3 +117,15 @@ export async function readStonePosition(
 export function matchPosition({x, y}: Point) {
   return {x: expect.closeTo(x, 1.4), y: expect.closeTo(y, 1.4)};
 }
+
+export async function importFile(page: Page, buttonName: string, text: string) {
+  const pendingChooser = page.waitForEvent('filechooser');
+  await getButton(page, buttonName).click();
+  await (
+    await pendingChooser
+  ).setFiles({
+    name: 'book.txt',
+    mimeType: 'text/plain',
+    buffer: Buffer.from(text),
+  });
+}

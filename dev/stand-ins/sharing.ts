@@ -1,5 +1,6 @@
 import type {Sharing} from 'services/types';
 import {injectFaults} from '../urlParameters';
+import {downloadFile} from './documents';
 
 /** Shows what the system share sheet would receive. */
 async function showShareSheet(text: string, imageUri?: string): Promise<void> {
@@ -27,4 +28,5 @@ export const browserSharing: Sharing = {
   writeImage: base64Png =>
     Promise.resolve(`data:image/png;base64,${base64Png}`),
   shareTextWithImage: showShareSheet,
+  shareJsonFile: downloadFile,
 };

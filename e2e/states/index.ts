@@ -1,3 +1,5 @@
+import en from '../../src/i18n/en';
+import fr from '../../src/i18n/fr';
 import {listEstimateStates, listPlaybackStates} from './analysisStates';
 import {listBookStates} from './bookStates';
 import {listBriefStates, listCompareStates} from './briefStates';
@@ -6,10 +8,10 @@ import {
   listDetailsStates,
   listHouseStates,
 } from './editorStates';
+import {listPlaybookStates, listSettingsStates} from './settingsStates';
 import type {Texts} from './types';
 
-/** Every state of every screen, reached through the interface in the language of `texts`. */
-export function listStates(texts: Texts) {
+function listStates(texts: Texts) {
   return [
     listBookStates,
     listHouseStates,
@@ -19,5 +21,13 @@ export function listStates(texts: Texts) {
     listCompareStates,
     listEstimateStates,
     listPlaybackStates,
+    listPlaybookStates,
+    listSettingsStates,
   ].flatMap(listGroup => listGroup(texts));
 }
+
+/** Every state of every screen, each reached through the interface. */
+export const STATES_BY_LOCALE = {
+  'en-CA': listStates(en),
+  'fr-CA': listStates(fr),
+};

@@ -9,6 +9,7 @@ import {
   DEFAULT_SETTINGS,
   DISCIPLINES,
   HAMMERS,
+  LANGUAGE_SETTINGS,
   SCHEDULED_END_COUNTS,
   SCHEMA_VERSION,
   SITUATION_DEFAULTS,
@@ -147,6 +148,10 @@ const settingsSchema = Joi.object<Settings>({
     Joi.valid(...BOARD_ORIENTATIONS),
     DEFAULT_SETTINGS.boardOrientation,
   ),
+  language: addDefault(
+    Joi.valid(...LANGUAGE_SETTINGS),
+    DEFAULT_SETTINGS.language,
+  ),
   skillLevel: addDefault(
     Joi.valid(...SKILL_LEVELS),
     DEFAULT_SETTINGS.skillLevel,
@@ -156,7 +161,8 @@ const settingsSchema = Joi.object<Settings>({
 /** Returns null when `data` is not a valid record. */
 export function validateRecord(data: unknown): SituationRecord | null {
   const result = recordSchema.validate(data, STRICT_OPTIONS);
-  return result.error ? null : result.value;
+  // The store traverses any record that is not frozen, which is slow for a whole book.
+  return result.error ? null : Object.freeze(result.value);
 }
 
 /** Returns null when `data` is not a valid settings object. */

@@ -3,6 +3,7 @@ import {MAX_TEXT_LENGTHS} from './limits';
 import {
   SCHEMA_VERSION,
   SITUATION_DEFAULTS,
+  type RecordsById,
   type SituationDetails,
   type SituationRecord,
   type StoneColor,
@@ -64,8 +65,8 @@ function createDuplicateTitle(sourceTitle: string): string {
 export function duplicateSituation(
   source: SituationRecord,
   {createId, timestamp}: CreationContext,
+  situationId: string = createId(),
 ): SituationRecord {
-  const situationId = createId();
   return {
     situation: {
       ...source.situation,
@@ -100,4 +101,31 @@ export function updateDetails(
 
 export function removeSourceLink(record: SituationRecord): SituationRecord {
   return {...record, situation: {...record.situation, duplicatedFromId: null}};
+}
+
+/** Returns `record` itself when it has no source or its source is another record of `book`. */
+export function repairSourceLink(
+  record: SituationRecord,
+  book: RecordsById,
+): SituationRecord {
+  const {id, duplicatedFromId} = record.situation;
+  const isDangling =
+    duplicatedFromId !== null &&
+    (duplicatedFromId === id || !(duplicatedFromId in book));
+  return isDangling ? removeSourceLink(record) : record;
+}
+
+export function compareByCreationTime(
+  first: SituationRecord,
+  second: SituationRecord,
+): number {
+  return compareTimestamps(
+    first.situation.createdAt,
+    second.situation.createdAt,
+  );
+}
+
+/** ISO timestamps in UTC sort as strings. */
+export function compareTimestamps(first: string, second: string): number {
+  return Number(first > second) - Number(first < second);
 }

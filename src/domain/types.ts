@@ -32,6 +32,9 @@ export type BoardOrientation = (typeof BOARD_ORIENTATIONS)[number];
 export const SKILL_LEVELS = ['club', 'competitive', 'elite'] as const;
 export type SkillLevel = (typeof SKILL_LEVELS)[number];
 
+export const LANGUAGE_SETTINGS = ['system', 'en', 'fr'] as const;
+export type LanguageSetting = (typeof LANGUAGE_SETTINGS)[number];
+
 /** Both describe a draw to the button. */
 export interface IceConditions {
   /** From hog line to hog line. */
@@ -116,6 +119,7 @@ export interface Settings {
   lastOpenedSituationId: string | null;
   boardOrientation: BoardOrientation;
   skillLevel: SkillLevel;
+  language: LanguageSetting;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -123,4 +127,5 @@ export const DEFAULT_SETTINGS: Settings = {
   lastOpenedSituationId: null,
   boardOrientation: 'skipView',
   skillLevel: 'competitive',
+  language: 'system',
 };

@@ -8,6 +8,8 @@ import {
   type Point,
 } from './sheet';
 
+/** A stone on the tee line, to the displayed millimeter, is in the top half. */
+const MIN_TOP_Y = -0.0005;
 const MAX_CENTER_GUARD_X = 0.79;
 const MIN_HALFWAY_GUARD_Y = 3.353;
 const MIN_LONG_GUARD_Y = 4.877;
@@ -51,7 +53,7 @@ function getGuardDepth({y}: Point): GuardDepth {
 export function getZone(position: Point): Zone {
   const ring = findInnermostRing(position);
   if (ring) {
-    return `${position.y < -EPSILON_METERS ? 'back' : 'top'}.${ring}`;
+    return `${position.y < MIN_TOP_Y ? 'back' : 'top'}.${ring}`;
   }
   if (isInFreeGuardZone(position)) {
     return `${getGuardLane(position)}.${getGuardDepth(position)}`;

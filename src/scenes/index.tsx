@@ -13,7 +13,10 @@ import {CallFormScene} from './call-form';
 import {CompareScene} from './compare';
 import {createSituationRoute} from './createSituationRoute';
 import {EditorScene} from './editor';
-import type {RouteParameters} from './routes';
+import {PlaybookScene} from './playbook';
+import {PlaybookEntryScene} from './playbook/entry';
+import type {RouteParameters, SceneProps} from './routes';
+import {SettingsScene} from './settings';
 import {SituationListScene} from './situation-list';
 
 const Stack = createNativeStackNavigator<RouteParameters>();
@@ -23,6 +26,12 @@ const CallFormRoute = createSituationRoute(CallFormScene);
 const AnalysisRoute = createSituationRoute(AnalysisScene);
 const BriefRoute = createSituationRoute(BriefScene);
 const CompareRoute = createSituationRoute(CompareScene);
+
+function UnsavedAnalysisRoute({
+  route,
+}: SceneProps<'UnsavedAnalysis'>): ReactElement {
+  return <AnalysisScene record={route.params.record} />;
+}
 
 const navigationTheme: Theme = {
   ...DarkTheme,
@@ -42,6 +51,10 @@ export function RootNavigator(): ReactElement {
         }}>
         <Stack.Screen name="SituationList" component={SituationListScene} />
         <Stack.Screen name="Analysis" component={AnalysisRoute} />
+        <Stack.Screen name="UnsavedAnalysis" component={UnsavedAnalysisRoute} />
+        <Stack.Screen name="Playbook" component={PlaybookScene} />
+        <Stack.Screen name="PlaybookEntry" component={PlaybookEntryScene} />
+        <Stack.Screen name="Settings" component={SettingsScene} />
         <Stack.Screen name="Brief" component={BriefRoute} />
         <Stack.Screen name="Compare" component={CompareRoute} />
         {/* iOS 26 swipes back from anywhere on the screen, which would cancel a drag. */}

@@ -2,6 +2,8 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type {PlaybookKey} from 'data/playbook';
+import type {SituationRecord} from 'domain/types';
 
 export type RouteParameters = {
   SituationList: undefined;
@@ -9,6 +11,11 @@ export type RouteParameters = {
   /** Without `callId`, the form adds a call. */
   CallForm: {situationId: string; callId?: string};
   Analysis: {situationId: string};
+  /** Plays a record that is not in the book. */
+  UnsavedAnalysis: {record: SituationRecord};
+  Playbook: undefined;
+  PlaybookEntry: {entryKey: PlaybookKey};
+  Settings: undefined;
   Brief: {situationId: string};
   Compare: {situationId: string};
 };

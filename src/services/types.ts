@@ -19,12 +19,35 @@ export interface ImageCapture {
   captureView(view: View): Promise<string>;
 }
 
+export interface TextFile {
+  filename: string;
+  text: string;
+}
+
+export interface PickedDocument {
+  byteCount: number;
+  readText(): Promise<string>;
+}
+
+export interface Documents {
+  /** Resolves with null when the user cancels. */
+  pickDocument(): Promise<PickedDocument | null>;
+  /** Opens the system's save dialog. Resolves with false when the user cancels. */
+  saveJsonFile(file: TextFile): Promise<boolean>;
+}
+
+export interface Locale {
+  /** ISO 639 codes, in the user's order of preference. */
+  listLanguageCodes(): string[];
+}
+
 /** A share resolves when the user cancels the share sheet. */
 export interface Sharing {
   shareText(text: string): Promise<void>;
   /** Writes a temporary file and resolves with its URI. */
   writeImage(base64Png: string): Promise<string>;
   shareTextWithImage(text: string, imageUri: string): Promise<void>;
+  shareJsonFile(file: TextFile): Promise<void>;
 }
 
 /** Android's system back button or gesture. */
@@ -46,4 +69,6 @@ export interface Services {
   sharing: Sharing;
   backButton: BackButton;
   haptics: Haptics;
+  documents: Documents;
+  locale: Locale;
 }

@@ -15,6 +15,7 @@ export {solveDelivery, type ShotRequest} from './physics/aim';
 export {createIceModel} from './physics/ice';
 export {simulateDelivery} from './physics/simulateDelivery';
 export type {AimedDelivery, Delivery, IceModel} from './physics/types';
+export type {ShotKind} from './shots/classify';
 export {previewShot, type ShotPreview} from './shots/preview';
 export {
   previewFirstCall,

@@ -28,8 +28,11 @@ async function settleScreen() {
   await advanceTime(20);
 }
 
-export async function launchApp(fileSystem: FakeFileSystem) {
-  const services = createFakeServices(fileSystem);
+export async function launchApp(
+  fileSystem: FakeFileSystem,
+  languageCodes?: string[],
+) {
+  const services = createFakeServices(fileSystem, languageCodes);
   render(<App services={services} />);
   await settleScreen();
   return services;

@@ -9,3 +9,4 @@ export const readdir = jest.fn(async () => []);
 export const readFile = jest.fn(async () => '');
 export const unlink = jest.fn(async () => {});
 export const writeFile = jest.fn(async () => {});
+export const stat = jest.fn(async () => ({size: 7}));

@@ -17,7 +17,7 @@ interface Props {
 export function CallSummary({call, isCompact}: Props): ReactElement {
   return (
     <View style={styles.summary}>
-      <View style={styles.nameRow}>
+      <View style={[styles.nameRow, isCompact && styles.wrapping]}>
         <StoneGlyph color={call.thrower} size={isCompact ? 22 : 28} />
         <Text
           aria-label={formatCallWithThrower(call)}

@@ -3,6 +3,7 @@ import {layouts, spacing} from 'theme';
 
 export default StyleSheet.create({
   summary: {gap: 6},
-  nameRow: {...layouts.row, gap: spacing.sm},
+  nameRow: {...layouts.row, columnGap: spacing.sm},
+  wrapping: {flexWrap: 'wrap'},
   missRow: {flexDirection: 'row', gap: 6},
 });

@@ -1,5 +1,6 @@
 import {createSelector, lruMemoize} from '@reduxjs/toolkit';
 import {calculateCount, type CountResult} from 'domain/count';
+import {compareTimestamps} from 'domain/situation';
 import type {Settings, SituationRecord} from 'domain/types';
 import type {WriteFailure} from '../storage/writeQueue';
 import type {RootState} from './store';
@@ -11,12 +12,10 @@ function compareByUpdateTime(
   first: SituationRecord,
   second: SituationRecord,
 ): number {
-  const firstTimestamp = first.situation.updatedAt;
-  const secondTimestamp = second.situation.updatedAt;
-  if (firstTimestamp === secondTimestamp) {
-    return 0;
-  }
-  return firstTimestamp > secondTimestamp ? -1 : 1;
+  return compareTimestamps(
+    second.situation.updatedAt,
+    first.situation.updatedAt,
+  );
 }
 
 /** Most recently updated first. */

@@ -12,6 +12,7 @@ import {
   createSituation,
   duplicateSituation,
   removeSourceLink,
+  repairSourceLink,
   updateDetails,
   type CreationContext,
 } from 'domain/situation';
@@ -29,6 +30,7 @@ import type {
   SituationRecord,
   StoneColor,
 } from 'domain/types';
+import {getCreationContext} from '../creationContext';
 
 export type Snapshot = Pick<SituationRecord, 'stones' | 'calls'>;
 
@@ -39,22 +41,29 @@ interface EditMetadata {
   timestamp: string;
 }
 
+function insertRecords(state: RecordsById, records: SituationRecord[]): void {
+  // A record's source may come after it, so links are checked once all are in.
+  for (const record of records) {
+    state[record.situation.id] = record;
+  }
+  for (const record of records) {
+    state[record.situation.id] = repairSourceLink(record, state);
+  }
+}
+
 /** Builds the case reducer of an action `(input)` that adds one record. */
 function defineCreation<Input>(
   createRecord: (input: Input, context: CreationContext) => SituationRecord,
 ) {
   return {
     prepare: (input: Input) => ({
-      payload: createRecord(input, {
-        createId,
-        timestamp: new Date().toISOString(),
-      }),
+      payload: createRecord(input, getCreationContext()),
     }),
     reducer(
       state: RecordsById,
       {payload: record}: PayloadAction<SituationRecord>,
     ) {
-      state[record.situation.id] = record;
+      insertRecords(state, [record]);
     },
   };
 }
@@ -117,6 +126,9 @@ export const {actions: situationActions, reducer: situationsReducer} =
       createSituation: defineCreation(createSituation),
       duplicateSituation: defineCreation(duplicateSituation),
       continueSituation: defineCreation(continueSituation),
+      addRecords(state, {payload: records}: PayloadAction<SituationRecord[]>) {
+        insertRecords(state, records);
+      },
       deleteSituation(state, {payload: situationId}: PayloadAction<string>) {
         for (const record of Object.values(original(state) ?? {})) {
           if (record.situation.duplicatedFromId === situationId) {

@@ -4,7 +4,7 @@ import {
   validateRecord,
   validateSettings,
 } from 'domain/recordSchemas';
-import {removeSourceLink} from 'domain/situation';
+import {repairSourceLink} from 'domain/situation';
 import {DEFAULT_SETTINGS, type RecordsById, type Settings} from 'domain/types';
 import {processInBatches} from '../processInBatches';
 import type {RevisionDirectory} from './revisionDirectory';
@@ -46,8 +46,7 @@ async function loadDocument<Value>(
     const value = validateData(data);
     if (value) {
       directory.pinRevision(id, revisions[index]);
-      // Immer would otherwise traverse the whole book at the first action.
-      return {value: Object.freeze(value), isNewest: index === 0};
+      return {value, isNewest: index === 0};
     }
   }
   return null;
@@ -83,10 +82,7 @@ export async function loadBook(
   await processInBatches(situationIds, loadSituation, onProgress);
 
   for (const record of Object.values(situations)) {
-    const {id, duplicatedFromId} = record.situation;
-    if (duplicatedFromId !== null && !situations[duplicatedFromId]) {
-      situations[id] = removeSourceLink(record);
-    }
+    situations[record.situation.id] = repairSourceLink(record, situations);
   }
   const settings = loadedSettings?.value ?? DEFAULT_SETTINGS;
   return {book: {situations, settings}, unreadableIds, restoredCount};

@@ -26,6 +26,7 @@ export default {
     dismiss: 'Dismiss',
     duplicate: 'Duplicate',
     menu: 'Menu',
+    ok: 'OK',
     retry: 'Retry',
     expandDiagram: 'Show up to the hog line',
     collapseDiagram: 'Show the house',

@@ -6,6 +6,8 @@ import compare from './compare';
 import curling from './curling';
 import editor from './editor';
 import estimates from './estimates';
+import playbook from './playbook';
+import settings from './settings';
 import shot from './shot';
 import situationList from './situationList';
 
@@ -14,10 +16,12 @@ export default {
   ...curling,
   ...editor,
   ...estimates,
+  ...settings,
   ...shot,
   analysis,
   brief,
   callForm,
   compare,
+  playbook,
   situationList,
 };

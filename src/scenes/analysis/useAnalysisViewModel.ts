@@ -78,7 +78,8 @@ export function useAnalysisViewModel(
   );
   const [isChoosingSkill, setIsChoosingSkill] = useState(false);
 
-  const playback = usePlayback(record);
+  // An unsaved record is opened by a Play button, so it starts at once.
+  const playback = usePlayback(record, !isEditable);
   const {stepIndex, calledShot} = playback;
   const distribution = useOutcomeDistribution(
     calledShot,

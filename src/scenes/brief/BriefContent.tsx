@@ -1,9 +1,10 @@
 import type {ReactElement, Ref} from 'react';
 import {View} from 'react-native';
+import {CallSheet} from 'components/CallSheet';
 import {CallSummary} from 'components/CallSummary';
 import {Card} from 'components/Card';
 import {CountHeadline} from 'components/CountHeadline';
-import {Logo} from 'components/Logo';
+import {Signature} from 'components/Signature';
 import {Section} from 'components/Section';
 import {ShotDiagram} from 'components/SheetDiagram/ShotDiagram';
 import {Text} from 'components/Text';
@@ -16,7 +17,6 @@ import {formatOpponent} from 'formatters/situation';
 import {joinParts} from 'formatters/text';
 import {getText} from 'i18n';
 import type {ShotPreview} from 'simulation';
-import {CallSheet} from './CallSheet';
 import {Scoreboard} from './Scoreboard';
 import styles from './styles';
 
@@ -81,12 +81,7 @@ export function BriefContent({ref, record, shot}: Props): ReactElement {
         </Text>
       </Section>
 
-      <View style={styles.signature}>
-        <Logo size={18} />
-        <Text variant="label" color="muted">
-          {getText('app.name')}
-        </Text>
-      </View>
+      <Signature text={getText('app.name')} />
     </View>
   );
 }

@@ -28,14 +28,4 @@ export default StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  callRow: {flexDirection: 'row', gap: spacing.sm},
-  callNumber: {flexShrink: 0, minWidth: 20, textAlign: 'center'},
-  callTexts: {flex: 1},
-
-  signature: {
-    ...layouts.row,
-    justifyContent: 'center',
-    gap: spacing.sm,
-    paddingTop: spacing.sm,
-  },
 });

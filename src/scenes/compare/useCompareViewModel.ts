@@ -5,6 +5,7 @@ import {useDoubleTapGuard} from 'components/hooks/useDoubleTapGuard';
 import {useAppDispatch, useAppSelector} from 'data/redux/hooks';
 import {selectRecord} from 'data/redux/selectors';
 import {situationActions} from 'data/redux/situations';
+import {compareByCreationTime} from 'domain/situation';
 import type {SituationRecord} from 'domain/types';
 import type {Navigation} from '../routes';
 
@@ -16,16 +17,6 @@ interface CompareViewModel {
   openRecord: (record: SituationRecord) => void;
   openDuplicate: () => void;
   goBack: () => void;
-}
-
-function compareByCreationTime(
-  first: SituationRecord,
-  second: SituationRecord,
-): number {
-  return (
-    Date.parse(first.situation.createdAt) -
-    Date.parse(second.situation.createdAt)
-  );
 }
 
 export function useCompareViewModel(record: SituationRecord): CompareViewModel {

@@ -2,12 +2,15 @@ import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {Keyboard} from 'react-native';
 import type {MenuItem} from 'components/ActionMenu';
+import {useExclusiveTask} from 'components/hooks/useExclusiveTask';
 import {useToast} from 'components/Toast';
+import {exportSituation} from 'data/backup/export';
 import {useAppDispatch} from 'data/redux/hooks';
 import {settingsActions} from 'data/redux/settings';
 import {situationActions} from 'data/redux/situations';
 import type {SituationRecord} from 'domain/types';
 import {getText} from 'i18n';
+import {useServices} from 'services/context';
 import {useScreenLayout} from 'theme';
 import type {Navigation} from '../routes';
 
@@ -34,6 +37,10 @@ export function useEditorViewModel(record: SituationRecord): EditorViewModel {
   const dispatch = useAppDispatch();
   const navigation = useNavigation<Navigation>();
   const showToast = useToast();
+  const {sharing} = useServices();
+  const runExport = useExclusiveTask(() =>
+    showToast(getText('brief.shareFailed'), 'warning'),
+  );
   const {isSplit} = useScreenLayout();
   const [selectedTab, setSelectedTab] = useState<Tab>('house');
   const [overlay, setOverlay] = useState<EditorOverlay | null>(null);
@@ -69,6 +76,12 @@ export function useEditorViewModel(record: SituationRecord): EditorViewModel {
       icon: 'content-copy',
       label: getText('common.duplicate'),
       onPress: openDuplicate,
+    },
+    {
+      icon: 'tray-arrow-up',
+      label: getText('backup.exportSituation'),
+      onPress: () =>
+        runExport(() => sharing.shareJsonFile(exportSituation(record))),
     },
     {
       icon: 'trash-can-outline',

@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {Button} from 'components/Button';
 import {EmptyState} from 'components/EmptyState';
 import {SheetDiagram} from 'components/SheetDiagram';
 import {SheetFrame} from 'components/SheetDiagram/SheetFrame';
@@ -13,7 +14,7 @@ const ILLUSTRATION_STONES: SheetStone[] = [
   {id: 'yellow', color: 'yellow', x: -0.9, y: 0.9},
 ];
 
-export function EmptyBook(): ReactElement {
+export function EmptyBook({onBrowse}: {onBrowse: () => void}): ReactElement {
   const {isShort} = useScreenLayout();
   const illustration = (
     <SheetFrame
@@ -32,7 +33,13 @@ export function EmptyBook(): ReactElement {
     <EmptyState
       illustration={illustration}
       title={getText('situationList.emptyTitle')}
-      message={getText('situationList.emptyMessage')}
-    />
+      message={getText('situationList.emptyMessage')}>
+      <Button
+        variant="pill"
+        icon="school-outline"
+        label={getText('playbook.browse')}
+        onPress={onBrowse}
+      />
+    </EmptyState>
   );
 }

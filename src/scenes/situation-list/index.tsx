@@ -6,6 +6,7 @@ import {DeleteSituationDialog} from 'components/Dialog/DeleteSituationDialog';
 import {EmptyState} from 'components/EmptyState';
 import {Footer} from 'components/Footer';
 import {Header} from 'components/Header';
+import {IconButton} from 'components/IconButton';
 import {Logo} from 'components/Logo';
 import {RecordList} from 'components/RecordList';
 import {Screen} from 'components/Screen';
@@ -37,16 +38,27 @@ export function SituationListScene(): ReactElement {
     />
   );
 
+  // This scene stays mounted under Settings, so a new language must remount its memoized rows.
   return (
-    <Screen>
+    <Screen key={viewModel.language}>
       <Header
         title={getText('situationList.title')}
         leading={
           <View style={styles.logo}>
             <Logo size={28} />
           </View>
-        }
-      />
+        }>
+        <IconButton
+          icon="school-outline"
+          label={getText('playbook.title')}
+          onPress={viewModel.openPlaybook}
+        />
+        <IconButton
+          icon="cog-outline"
+          label={getText('settings.title')}
+          onPress={viewModel.openSettings}
+        />
+      </Header>
       {!viewModel.isBookEmpty && (
         <SearchField query={viewModel.query} onChange={viewModel.setQuery} />
       )}
@@ -64,7 +76,13 @@ export function SituationListScene(): ReactElement {
           />
         )}
         ListHeaderComponent={viewModel.isBookEmpty ? null : notices}
-        ListEmptyComponent={viewModel.isBookEmpty ? <EmptyBook /> : noResults}
+        ListEmptyComponent={
+          viewModel.isBookEmpty ? (
+            <EmptyBook onBrowse={viewModel.openPlaybook} />
+          ) : (
+            noResults
+          )
+        }
         ListFooterComponent={viewModel.isBookEmpty ? notices : null}
       />
       <Footer>

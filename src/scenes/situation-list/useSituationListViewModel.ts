@@ -15,7 +15,7 @@ import {selectSortedRecords} from 'data/redux/selectors';
 import {situationActions} from 'data/redux/situations';
 import {filterRecords} from 'domain/search';
 import type {NewSituationFields} from 'domain/situation';
-import type {SituationRecord} from 'domain/types';
+import type {LanguageSetting, SituationRecord} from 'domain/types';
 import {getText} from 'i18n';
 import type {Navigation} from '../routes';
 import type {RowActions} from './SituationRow';
@@ -29,12 +29,15 @@ interface SituationListViewModel {
   listRef: RefObject<FlatList<SituationRecord> | null>;
   records: SituationRecord[];
   isBookEmpty: boolean;
+  language: LanguageSetting;
   currentTime: number;
   query: string;
   overlay: ListOverlay | null;
   rowActions: RowActions;
   setQuery: (query: string) => void;
   openNewSituation: () => void;
+  openPlaybook: () => void;
+  openSettings: () => void;
   createSituation: (fields: NewSituationFields) => void;
   deleteRecord: (record: SituationRecord) => void;
   closeOverlay: () => void;
@@ -103,12 +106,15 @@ export function useSituationListViewModel(): SituationListViewModel {
     listRef,
     records,
     isBookEmpty: allRecords.length === 0,
+    language: useAppSelector(state => state.settings.language),
     currentTime: useCurrentTime(),
     query,
     overlay,
     rowActions,
     setQuery,
     openNewSituation: () => setOverlay({type: 'newSituation'}),
+    openPlaybook: () => navigation.navigate('Playbook'),
+    openSettings: () => navigation.navigate('Settings'),
     createSituation,
     deleteRecord: record =>
       dispatch(situationActions.deleteSituation(record.situation.id)),

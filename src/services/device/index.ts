@@ -1,8 +1,10 @@
 import type {Services} from '../types';
 import {deviceBackButton} from './backButton';
+import {deviceDocuments} from './documents';
 import {createDeviceFileSystem} from './fileSystem';
 import {deviceHaptics} from './haptics';
 import {deviceImageCapture} from './imageCapture';
+import {deviceLocale} from './locale';
 import {createDeviceSharing} from './sharing';
 
 export function createDeviceServices(): Services {
@@ -12,5 +14,7 @@ export function createDeviceServices(): Services {
     sharing: createDeviceSharing(),
     backButton: deviceBackButton,
     haptics: deviceHaptics,
+    documents: deviceDocuments,
+    locale: deviceLocale,
   };
 }

@@ -44,6 +44,15 @@ function listDrawTargets(stone: Point): Point[] {
   );
 }
 
+/** The line furthest from every stone, on which a stone can be thrown through for a blank. */
+function findOpenLane(stones: readonly Point[]): Point {
+  const lanes = listOffsets(0.3, 6);
+  const clearances = lanes.map(x =>
+    Math.min(...stones.map(stone => Math.abs(stone.x - x))),
+  );
+  return {x: lanes[clearances.indexOf(Math.max(...clearances))], y: 0};
+}
+
 function createRequests(
   weight: Weight,
   targets: Point[],
@@ -71,12 +80,7 @@ export function listCandidateRequests(
       isLeftHanded,
     ),
     ...createRequests('guard', GUARD_TARGETS, isLeftHanded),
-    // Peels through open ice, for a blank.
-    ...createRequests(
-      'peel',
-      listOffsets(0.9, 2).map(x => ({x, y: 0})),
-      isLeftHanded,
-    ),
+    ...createRequests('peel', [findOpenLane(stones)], isLeftHanded),
     ...HITTING_WEIGHTS.flatMap(weight =>
       createRequests(weight, hitTargets, isLeftHanded),
     ),

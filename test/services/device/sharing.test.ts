@@ -56,3 +56,18 @@ test('keeps the image after the share resolves', async () => {
 
   expect(nativeFileSystem.unlink).not.toHaveBeenCalled();
 });
+
+test('shares a JSON file under its own filename', async () => {
+  await createDeviceSharing().shareJsonFile({filename: 'a.json', text: '{}'});
+
+  expect(nativeFileSystem.writeFile).toHaveBeenCalledWith(
+    '/caches/share/a.json',
+    '{}',
+    'utf8',
+  );
+  expect(FileShare.open).toHaveBeenCalledWith({
+    url: 'file:///caches/share/a.json',
+    type: 'application/json',
+    failOnCancel: false,
+  });
+});

@@ -41,11 +41,14 @@ export interface Playback {
   ) => void;
 }
 
-export function usePlayback(record: SituationRecord): Playback {
+export function usePlayback(
+  record: SituationRecord,
+  shouldAutoplay: boolean,
+): Playback {
   const sequence = useMemo(() => previewSequence(record), [record]);
   const [state, setState] = useState<PlaybackState>({
     stepIndex: 0,
-    phase: 'ready',
+    phase: shouldAutoplay && sequence.shots.length > 0 ? 'playing' : 'ready',
   });
   const {phase, variation} = state;
   const shotCount = sequence.shots.length;

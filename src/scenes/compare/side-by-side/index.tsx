@@ -69,7 +69,7 @@ export function SideBySide({records, onOpen}: Props): ReactElement {
         </Text>
         {renderRow(({record, shot}) => (
           <Card style={styles.callCard}>
-            <Text variant="overline" color="highlight">
+            <Text variant="label" color="highlight">
               {getText('call.nextRock')}
             </Text>
             {record.calls.length > 0 ? (

@@ -12,6 +12,7 @@ import type {Call, SituationRecord} from 'domain/types';
 import {formatCallLabel, formatCallName} from 'formatters/call';
 import {getText} from 'i18n';
 import {useServices} from 'services/context';
+import {useScreenLayout} from 'theme';
 import {NextRockCard} from './NextRockCard';
 import styles from './styles';
 import type {CallsViewModel} from './useCallsViewModel';
@@ -24,6 +25,7 @@ interface Props {
 
 export function CallItem({record, call, viewModel}: Props): ReactElement {
   const {haptics} = useServices();
+  const {isNarrow} = useScreenLayout();
   const startListDrag = useReorderableDrag();
   const callNumber = call.order + 1;
 
@@ -81,7 +83,7 @@ export function CallItem({record, call, viewModel}: Props): ReactElement {
           </Text>
         </View>
       </Touchable>
-      {controls}
+      <View style={!isNarrow && styles.controlRow}>{controls}</View>
     </View>
   );
 }

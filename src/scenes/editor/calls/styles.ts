@@ -5,6 +5,7 @@ export default StyleSheet.create({
   list: {flex: 1},
   listContent: {paddingHorizontal: spacing.md},
   texts: {flex: 1},
+  controlRow: layouts.row,
   dragHandle: layouts.centered,
   footerRow: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   addButton: {flexGrow: 1},

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {Section} from 'components/Section';
-import {StoneGlyph} from 'components/Stone/StoneGlyph';
-import {Text} from 'components/Text';
+import {Section} from '../Section';
+import {StoneGlyph} from '../Stone/StoneGlyph';
+import {Text} from '../Text';
 import type {Call} from 'domain/types';
 import {
   formatCallLabel,

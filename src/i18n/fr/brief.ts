@@ -1,0 +1,21 @@
+export default {
+  title: 'Topo du bout',
+  score: 'Pointage',
+  us: 'Nous',
+  them: 'Eux',
+  callSheet: 'Plan des lancers',
+  noIceNote: 'Aucune note sur la glace',
+  share: 'Partager',
+  shareTextOnly: 'Partager le texte seulement',
+  preparingImage: 'Création de l’image…',
+  imageUnavailable: 'Image non disponible, texte partagé',
+  shareFailed: 'Impossible d’ouvrir le partage. Réessayez.',
+  text: {
+    objective: 'Objectif : %{objective}',
+    count: 'Compte : %{result}',
+    stones: 'Pierres, vues par le capitaine :',
+    nextRock: 'Prochaine pierre : %{call}',
+    callSheet: 'Plan des lancers :',
+    iceNote: 'Note sur la glace : %{note}',
+  },
+};

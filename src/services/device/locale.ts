@@ -1,0 +1,6 @@
+import {getLocales} from 'react-native-localize';
+import type {Locale} from '../types';
+
+export const deviceLocale: Locale = {
+  listLanguageCodes: () => getLocales().map(locale => locale.languageCode),
+};
