@@ -19,6 +19,21 @@ export default defineConfig({
       executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
     },
   },
+  projects: [
+    {name: 'tests', testMatch: '*.spec.ts'},
+    {
+      name: 'screenshots',
+      testMatch: 'screenshots.ts',
+      use: {deviceScaleFactor: 2},
+    },
+    {
+      name: 'bench',
+      testDir: '../bench/screens',
+      testMatch: '*.bench.ts',
+      workers: 1,
+      timeout: 600_000,
+    },
+  ],
   webServer: {
     command: `npm run preview -- --port ${PORT} --strictPort`,
     port: PORT,

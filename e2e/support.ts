@@ -30,11 +30,6 @@ export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', {name, exact: true});
 }
 
-export async function selectMenuItem(page: Page, name: string) {
-  await getButton(page, 'Menu').click();
-  await getButton(page, name).click();
-}
-
 export async function createSituation(page: Page, title = 'Test end') {
   await page.goto('/');
   await getButton(page, 'New situation').click();
@@ -128,4 +123,9 @@ export async function importFile(page: Page, buttonName: string, text: string) {
     mimeType: 'text/plain',
     buffer: Buffer.from(text),
   });
+}
+
+export async function throttleCpu(page: Page, rate: number) {
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Emulation.setCPUThrottlingRate', {rate});
 }

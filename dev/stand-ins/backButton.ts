@@ -1,4 +1,5 @@
 import type {BackButton} from 'services/types';
+import {urlParameters} from '../urlParameters';
 
 let listeners: (() => void)[] = [];
 
@@ -16,6 +17,9 @@ addEventListener(
 /** The Escape key stands in for Android's back button. */
 export const browserBackButton: BackButton = {
   addListener(onPress) {
+    if (urlParameters.has('fail', 'dialog')) {
+      throw new Error('addListener failed because of ?fail=dialog');
+    }
     listeners.push(onPress);
     return () => {
       listeners = listeners.filter(listener => listener !== onPress);

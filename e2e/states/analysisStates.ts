@@ -1,3 +1,4 @@
+import {throttleCpu} from '../support';
 import {
   GENERATED_ROW,
   SAMPLE_ROW,
@@ -96,6 +97,10 @@ export function listEstimateStates({
       name: 'analysis-replace-miss',
       steps: [...sampleSteps, missesTab, useMiss],
       primaryAction: misses.replace,
+    },
+    {
+      name: 'analysis-computing',
+      steps: [...sampleSteps, page => throttleCpu(page, 12), ideasTab],
     },
     {
       name: 'analysis-ideas',

@@ -37,6 +37,11 @@ export function listBookStates({
       primaryAction: common.retry,
     },
     {
+      name: 'app-unexpected-error',
+      query: 'fail=dialog',
+      steps: [newSituation, waitForText(app.errorTitle)],
+    },
+    {
       name: 'book-first-launch',
       query: '',
       steps: [],

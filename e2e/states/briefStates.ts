@@ -25,6 +25,13 @@ export function listBriefStates({brief, editor}: Texts): AppState[] {
       steps: [GENERATED_ROW, editor.brief],
       primaryAction: brief.share,
     },
+    {
+      name: 'brief-shared',
+      steps: [
+        ...shareSteps,
+        page => page.getByAltText('Shared image').scrollIntoViewIfNeeded(),
+      ],
+    },
     {name: 'brief-preparing', query: 'sample&slow=capture', steps: shareSteps},
     {
       name: 'brief-image-unavailable',

@@ -15,6 +15,13 @@ function pressShotRock(delay: number): Step {
   return page => getButton(page, /, 52\scm/).click({delay, force: true});
 }
 
+const startReordering: Step = async page => {
+  const handle = page.getByTestId('drag-handle').nth(1);
+  await handle.hover();
+  const {x, y} = await getCenter(handle);
+  await startDrag(page, {x, y}, {x, y: y - 50}, 300);
+};
+
 export function listHouseStates({
   app,
   color,
@@ -114,6 +121,7 @@ export function listCallStates({
   const firstCall = new RegExp(`^${call.number.replace('%{number}', '1')},`);
   return [
     {name: 'calls', steps: [SAMPLE_ROW, callsTab], primaryAction: call.add},
+    {name: 'calls-reordering', steps: [SAMPLE_ROW, callsTab, startReordering]},
     {
       name: 'calls-empty',
       steps: [/^Opening end/, callsTab],

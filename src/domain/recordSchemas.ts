@@ -27,16 +27,26 @@ import {
 // Ids become filenames, so the pattern admits no path character or uppercase.
 export const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
-const STRICT_OPTIONS: Joi.ValidationOptions = {
+const VALIDATION_OPTIONS: Joi.ValidationOptions = {
   convert: false,
   presence: 'required',
+  // A field added by a later release is kept, so that it is not lost on an edit.
+  allowUnknown: true,
 };
 
-// Joi's isoDate accepts February 30, and offsets that do not sort as strings.
-const validateTimestamp: Joi.CustomValidator<string> = (timestamp, helpers) =>
-  new Date(timestamp).toJSON() === timestamp
-    ? timestamp
+const TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT[\d:.]+(Z|[+-]\d\d:\d\d)$/;
+
+/** Converts to UTC, which sorts as a string. Joi's isoDate would accept February 30. */
+const validateTimestamp: Joi.CustomValidator<string> = (timestamp, helpers) => {
+  const date = timestamp.slice(0, 10);
+  const isValid =
+    TIMESTAMP_PATTERN.test(timestamp) &&
+    !Number.isNaN(Date.parse(timestamp)) &&
+    new Date(date).toISOString().startsWith(date);
+  return isValid
+    ? new Date(timestamp).toISOString()
     : helpers.error('string.isoDate');
+};
 
 const validateRecordInvariants: Joi.CustomValidator<SituationRecord> = (
   record,
@@ -160,17 +170,14 @@ const settingsSchema = Joi.object<Settings>({
 
 /** Returns null when `data` is not a valid record. */
 export function validateRecord(data: unknown): SituationRecord | null {
-  const result = recordSchema.validate(data, STRICT_OPTIONS);
+  const result = recordSchema.validate(data, VALIDATION_OPTIONS);
   // The store traverses any record that is not frozen, which is slow for a whole book.
   return result.error ? null : Object.freeze(result.value);
 }
 
 /** Returns null when `data` is not a valid settings object. */
 export function validateSettings(data: unknown): Settings | null {
-  const result = settingsSchema.validate(data, {
-    ...STRICT_OPTIONS,
-    stripUnknown: true,
-  });
+  const result = settingsSchema.validate(data, VALIDATION_OPTIONS);
   return result.error ? null : result.value;
 }
 

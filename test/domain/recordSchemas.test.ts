@@ -36,3 +36,20 @@ test('rejects a stone of another situation', () => {
     validateRecord({...buildRecord(), stones: minimalRecord.stones}),
   ).toBeNull();
 });
+
+test('converts a timestamp with an offset to UTC', () => {
+  const record = validateRecord(
+    buildRecord({updatedAt: '2027-01-08T09:00:00-05:00'}),
+  );
+
+  expect(record?.situation.updatedAt).toBe('2027-01-08T14:00:00.000Z');
+});
+
+test('keeps a field that it does not know', () => {
+  const record = {
+    ...minimalRecord,
+    situation: {...minimalRecord.situation, sheetName: 'B'},
+  };
+
+  expect(validateRecord(record)).toMatchObject(record);
+});

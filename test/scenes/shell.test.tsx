@@ -1,4 +1,6 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
+import {Provider} from 'react-redux';
+import {situationActions} from 'data/redux/situations';
 import {createFakeFileSystem} from '../fakes/fileSystem';
 import {
   advanceTime,
@@ -67,4 +69,19 @@ test('Retry loads the book after a failed directory listing', async () => {
   await pressButton('Retry');
 
   expect(screen.getByText('Steal')).toBeOnTheScreen();
+});
+
+test('a scene whose situation was deleted says so', async () => {
+  await renderEditor();
+  const {store} = screen.UNSAFE_getByType(Provider).props;
+
+  await act(async () =>
+    store.dispatch(
+      situationActions.deleteSituation(
+        store.getState().settings.lastOpenedSituationId,
+      ),
+    ),
+  );
+
+  expect(screen.getByText('This situation no longer exists')).toBeOnTheScreen();
 });

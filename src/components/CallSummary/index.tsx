@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import type {CallDetails} from 'domain/types';
 import {formatCallName, formatCallWithThrower} from 'formatters/call';
 import {getText} from 'i18n';
+import {useScreenLayout} from 'theme';
 import {Icon} from '../Icon';
 import {StoneGlyph} from '../Stone/StoneGlyph';
 import {Text} from '../Text';
@@ -15,13 +16,16 @@ interface Props {
 
 /** A call's name, purpose and miss to avoid, never truncated. */
 export function CallSummary({call, isCompact}: Props): ReactElement {
+  const {isNarrow} = useScreenLayout();
+  const compactVariant = isNarrow ? 'label' : 'strong';
+  const fullVariant = isNarrow ? 'heading' : 'title';
   return (
     <View style={styles.summary}>
       <View style={[styles.nameRow, isCompact && styles.wrapping]}>
         <StoneGlyph color={call.thrower} size={isCompact ? 22 : 28} />
         <Text
           aria-label={formatCallWithThrower(call)}
-          variant={isCompact ? 'strong' : 'title'}>
+          variant={isCompact ? compactVariant : fullVariant}>
           {formatCallName(call)}
         </Text>
       </View>

@@ -53,7 +53,7 @@ export function OutcomeChart({
     .filter(entry => entry.percentage > 0);
 
   return (
-    <View style={styles.chart}>
+    <View testID="outcome-chart" style={styles.chart}>
       <View aria-hidden style={styles.bar}>
         {entries.map(entry => (
           <View

@@ -86,7 +86,10 @@ export default {
     missingMessage: 'Elle a été supprimée de votre carnet.',
   },
   call: {
-    name: {in: '%{weight}, effet intérieur', out: '%{weight}, effet extérieur'},
+    name: {
+      in: '%{weight} (effet intérieur)',
+      out: '%{weight} (effet extérieur)',
+    },
     turn: {in: 'Intérieur', out: 'Extérieur'},
     weight: {
       guard: 'Garde',
@@ -105,7 +108,7 @@ export default {
       peel: 'Nettoyage',
     },
     leftHanded: 'Gaucher',
-    leftHandedName: '%{name} (gaucher)',
+    leftHandedName: '%{name}, gaucher',
     number: 'Lancer %{number}',
     nextRock: 'Prochaine pierre',
     avoid: 'À éviter',

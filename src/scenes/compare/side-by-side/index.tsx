@@ -11,6 +11,7 @@ import {ShotDiagram} from 'components/SheetDiagram/ShotDiagram';
 import {Text} from 'components/Text';
 import type {SituationRecord} from 'domain/types';
 import {getText} from 'i18n';
+import {useScreenLayout} from 'theme';
 import {SideOutcomes} from './SideOutcomes';
 import styles from './styles';
 import {
@@ -26,6 +27,7 @@ interface Props {
 
 export function SideBySide({records, onOpen}: Props): ReactElement {
   const viewModel = useSideBySideViewModel(records);
+  const {isNarrow} = useScreenLayout();
 
   // One row for each part keeps the two sides aligned when their texts differ in length.
   const renderRow = (renderCell: (side: Side) => ReactNode): ReactElement => (
@@ -68,7 +70,7 @@ export function SideBySide({records, onOpen}: Props): ReactElement {
           {viewModel.differenceText}
         </Text>
         {renderRow(({record, shot}) => (
-          <Card style={styles.callCard}>
+          <Card style={[styles.callCard, isNarrow && styles.narrowCard]}>
             <Text variant="label" color="highlight">
               {getText('call.nextRock')}
             </Text>

@@ -10,5 +10,6 @@ export default StyleSheet.create({
     alignItems: 'flex-start',
     gap: spacing.xs,
   },
+  narrowCard: {paddingHorizontal: 7},
   callCard: {flexGrow: 1},
 });
