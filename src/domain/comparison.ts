@@ -6,7 +6,7 @@ const SAME_POSITION_TOLERANCE_METERS = 0.0005;
 
 /** In the order that the Compare picker lists them. */
 const RELATIONS = ['source', 'duplicate', 'sibling', 'sameTitle'] as const;
-export type Relation = (typeof RELATIONS)[number];
+type Relation = (typeof RELATIONS)[number];
 
 /** Returns what `other` is to `situation`, or null when they are unrelated. */
 export function getRelation(

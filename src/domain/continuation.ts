@@ -4,7 +4,7 @@ import {addStone, countStones, getMaxStonesPerColor} from './stones';
 import {STONE_COLORS, type SheetStone, type SituationRecord} from './types';
 
 /** The position reached from `source` after `playedCount` stones. */
-export interface Continuation {
+interface Continuation {
   source: SituationRecord;
   stones: readonly SheetStone[];
   playedCount: number;

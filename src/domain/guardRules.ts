@@ -21,7 +21,7 @@ const LAST_RESTRICTED_STONE: Record<Discipline, number> = {
 
 export type GuardRule = 'freeGuardZone' | 'noTick' | 'mixedDoubles';
 
-export interface RuleContext {
+interface RuleContext {
   discipline: Discipline;
   /** No rule applies when this is null. */
   stoneNumber: number | null;

@@ -122,9 +122,9 @@ const situationSchema = Joi.object<Situation>({
   curlMeters: createIceSchema('curlMeters'),
 });
 
+// validateRecordInvariants checks each `situationId` and `order`.
 const stoneSchema = Joi.object<Stone>({
   id: idSchema,
-  situationId: Joi.string(),
   color: colorSchema,
   x: xSchema,
   y: ySchema,
@@ -133,8 +133,6 @@ const stoneSchema = Joi.object<Stone>({
 
 const callSchema = Joi.object<Call>({
   id: idSchema,
-  situationId: Joi.string(),
-  order: Joi.number(),
   thrower: colorSchema,
   turn: Joi.valid(...TURNS),
   isLeftHanded: addDefault(Joi.boolean(), false),

@@ -27,7 +27,7 @@ export type RingName = (typeof HOUSE_RINGS)[number]['name'];
 type GuardLane = 'center' | 'corner';
 type GuardDepth = 'tight' | 'halfway' | 'long';
 
-export type Zone =
+type Zone =
   | `${'top' | 'back'}.${RingName}`
   | `${GuardLane}.${GuardDepth}`
   | 'outsideHouse'

@@ -11,7 +11,7 @@ export {
   getWinProbability,
   getWinProbabilityAfterEnd,
 } from './analysis/winProbability';
-export {solveDelivery, type ShotRequest} from './physics/aim';
+export {solveDelivery} from './physics/aim';
 export {createIceModel} from './physics/ice';
 export {simulateDelivery} from './physics/simulateDelivery';
 export type {AimedDelivery, Delivery, IceModel} from './physics/types';

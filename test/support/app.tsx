@@ -8,7 +8,7 @@ import {buildRecord, createBookFiles, type RecordOptions} from './records';
 import {reloadState} from './store';
 
 /** At this size the full sheet is drawn at 100 points per meter. */
-export const DIAGRAM_SIZE = {width: 475, height: 1015.9};
+const DIAGRAM_SIZE = {width: 475, height: 1015.9};
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());

@@ -17,7 +17,7 @@ import {
 } from 'domain/types';
 
 /** Creates an action for the record as it is when the edit runs. */
-export type Edit = (record: SituationRecord) => UnknownAction;
+type Edit = (record: SituationRecord) => UnknownAction;
 
 function createTextArbitrary(fieldName: TextFieldName) {
   return fc

@@ -17,7 +17,7 @@ export function RecordList(listProps: Props): ReactElement {
     <FlatList
       keyExtractor={getRecordKey}
       initialNumToRender={7}
-      maxToRenderPerBatch={4}
+      maxToRenderPerBatch={2}
       windowSize={5}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

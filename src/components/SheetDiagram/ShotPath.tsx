@@ -9,7 +9,7 @@ import {
 } from 'domain/sheet';
 import type {ShotPreview} from 'simulation';
 import {colors} from 'theme';
-import {StoneShape} from '../Stone/StoneShape';
+import {DiagramStones} from './DiagramStones';
 import {TargetMarker} from './TargetMarker';
 import {FULL_SHEET_REGION} from './regions';
 import {convertToScreen, type Viewport} from './viewport';
@@ -113,14 +113,11 @@ export const ShotPath = memo(function ShotPath({
       />
       {showsRestPositions && (
         <G opacity={REST_POSITION_OPACITY}>
-          {movedStones.map(stone => (
-            <StoneShape
-              key={stone.id}
-              {...convertToScreen(viewport, stone)}
-              color={stone.color}
-              radius={STONE_RADIUS * viewport.scale}
-            />
-          ))}
+          <DiagramStones
+            viewport={viewport}
+            stones={movedStones}
+            radius={STONE_RADIUS * viewport.scale}
+          />
         </G>
       )}
     </G>

@@ -2,7 +2,7 @@ import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import Svg from 'react-native-svg';
 import type {StoneColor} from 'domain/types';
-import {StoneShape} from './StoneShape';
+import {StoneShapes} from './StoneShapes';
 
 interface Props {
   color: StoneColor;
@@ -18,7 +18,11 @@ export const StoneGlyph = memo(function StoneGlyph({
   return (
     <View aria-hidden pointerEvents="none">
       <Svg width={size} height={size}>
-        <StoneShape x={radius} y={radius} color={color} radius={radius} />
+        <StoneShapes
+          centers={[{x: radius, y: radius}]}
+          color={color}
+          radius={radius}
+        />
       </Svg>
     </View>
   );

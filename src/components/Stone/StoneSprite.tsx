@@ -7,7 +7,7 @@ import {getText} from 'i18n';
 import {opacities} from 'theme';
 import {Text} from '../Text';
 import {getMarksExtent, StoneMarks, type StoneAnnotations} from './StoneMarks';
-import {StoneShape} from './StoneShape';
+import {StoneShapes} from './StoneShapes';
 import styles from './styles';
 
 /** The caption is part of the diagram, where larger text would hide stones. */
@@ -35,7 +35,7 @@ export function StoneSprite({
     <View aria-hidden pointerEvents="none" style={styles.sprite}>
       <Svg width={2 * extent} height={2 * extent}>
         <G opacity={isOutOfPlay ? opacities.disabled : 1}>
-          <StoneShape {...center} color={color} radius={radius} />
+          <StoneShapes centers={[center]} color={color} radius={radius} />
         </G>
         {annotations && (
           <StoneMarks {...center} radius={radius} {...annotations} />

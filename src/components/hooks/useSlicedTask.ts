@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {startTransition, useEffect, useState} from 'react';
 import type {Task} from 'simulation';
 
 const SLICE_DURATION_MS = 6;
@@ -35,6 +35,11 @@ export function useSlicedTask<Result>(
     const task = createTask();
     let reportedProgress = 0;
 
+    // A transition lets React split the render across frames too.
+    function publishState(nextState: TaskState<Result>): void {
+      startTransition(() => setReport({source: createTask, state: nextState}));
+    }
+
     function runSlice(): void {
       const deadline = Date.now() + SLICE_DURATION_MS;
       let step = task.next();
@@ -42,15 +47,12 @@ export function useSlicedTask<Result>(
         step = task.next();
       }
       if (step.done) {
-        setReport({
-          source: createTask,
-          state: {progress: 1, result: step.value},
-        });
+        publishState({progress: 1, result: step.value});
         return;
       }
       if (step.value - reportedProgress >= MIN_PROGRESS_STEP) {
         reportedProgress = step.value;
-        setReport({source: createTask, state: {progress: step.value}});
+        publishState({progress: step.value});
       }
       timer = setTimeout(runSlice, 0);
     }

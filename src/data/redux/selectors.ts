@@ -6,7 +6,7 @@ import type {WriteFailure} from '../storage/writeQueue';
 import type {RootState} from './store';
 
 export type LoadStatus = 'loading' | 'loaded' | 'failed';
-export type SaveStatus = 'saving' | 'saved' | WriteFailure;
+type SaveStatus = 'saving' | 'saved' | WriteFailure;
 
 function compareByUpdateTime(
   first: SituationRecord,

@@ -2,7 +2,7 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {Book, LoadResult} from '../storage/loadBook';
 import type {WriteFailure} from '../storage/writeQueue';
 
-export interface StorageStatus {
+interface StorageStatus {
   loadProgress: number;
   hasLoadFailed: boolean;
   unreadableIds: string[];

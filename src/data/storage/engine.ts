@@ -15,7 +15,7 @@ interface StorageListeners {
   onWriteFailure: (failure: WriteFailure) => void;
 }
 
-export interface StorageEngine extends Storage {
+interface StorageEngine extends Storage {
   flushWrites: () => Promise<void>;
 }
 

@@ -3,7 +3,7 @@ const RETRY_DELAYS_MS = [500, 1000, 2000];
 
 export type WriteFailure = 'retrying' | 'failed';
 
-export interface WriteQueue {
+interface WriteQueue {
   scheduleWrite: () => void;
   /** Uses no timer, because Android suspends timers in the background. */
   flushWrites: () => Promise<void>;

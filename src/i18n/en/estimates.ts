@@ -15,6 +15,7 @@ export default {
   odds: {
     title: 'Count after this rock',
     computing: 'Throwing 1,000 rocks…',
+    waiting: 'Pause to see the odds of this rock.',
     successRate: 'Comes off as called: %{percentage}',
     violationRate: 'Breaks a rule: %{percentage}',
   },

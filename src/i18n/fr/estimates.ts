@@ -15,6 +15,7 @@ export default {
   odds: {
     title: 'Compte après cette pierre',
     computing: 'Lancer de 1 000 pierres…',
+    waiting: 'Mettez en pause pour voir les chances de cette pierre.',
     successRate: 'Réussi comme prévu : %{percentage}',
     violationRate: 'Enfreint une règle : %{percentage}',
   },

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {startTransition, useState} from 'react';
 import {useDoubleTapGuard} from 'components/hooks/useDoubleTapGuard';
 import type {TaskState} from 'components/hooks/useSlicedTask';
 import {useToast} from 'components/Toast';
@@ -83,7 +83,7 @@ export function useAnalysisViewModel(
   const {stepIndex, calledShot} = playback;
   const distribution = useOutcomeDistribution(
     calledShot,
-    activeTab === 'outcomes',
+    activeTab === 'outcomes' && !playback.isPlaying,
   );
   const continuation = {
     source: record,
@@ -118,10 +118,11 @@ export function useAnalysisViewModel(
     warnings: listWarnings(playback),
     callWithoutTarget: hasStoppedEarly ? record.calls.at(stepIndex) : undefined,
     continuationBlocker: findContinuationBlocker(continuation),
-    selectTab: tab => {
-      playback.showVariation(undefined);
-      setActiveTab(tab);
-    },
+    selectTab: tab =>
+      startTransition(() => {
+        playback.showVariation(undefined);
+        setActiveTab(tab);
+      }),
     selectSkillLevel: level => {
       playback.showVariation(undefined);
       setSkillLevel(level);

@@ -1,4 +1,4 @@
-import {useState, type ReactElement, type ReactNode} from 'react';
+import {memo, useState, type ReactElement, type ReactNode} from 'react';
 import {View} from 'react-native';
 import styles from './styles';
 
@@ -7,13 +7,17 @@ interface Props {
   children: ReactNode;
 }
 
-/** Mounts when first shown, then stays mounted so that its state survives. */
-export function TabPanel({isVisible, children}: Props): ReactElement | null {
-  const [hasBeenVisible, setHasBeenVisible] = useState(isVisible);
-  if (isVisible && !hasBeenVisible) {
-    setHasBeenVisible(true);
-  }
-  return hasBeenVisible ? (
-    <View style={isVisible ? styles.panel : styles.hidden}>{children}</View>
-  ) : null;
-}
+/** Mounts when first shown. While hidden it keeps its state, and its children are not updated. */
+export const TabPanel = memo(
+  function TabPanel({isVisible, children}: Props): ReactElement | null {
+    const [hasBeenVisible, setHasBeenVisible] = useState(isVisible);
+    if (isVisible && !hasBeenVisible) {
+      setHasBeenVisible(true);
+    }
+    return hasBeenVisible ? (
+      <View style={isVisible ? styles.panel : styles.hidden}>{children}</View>
+    ) : null;
+  },
+  (previousProps, nextProps) =>
+    !previousProps.isVisible && !nextProps.isVisible,
+);

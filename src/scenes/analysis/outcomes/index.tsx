@@ -13,6 +13,8 @@ export function OutcomesPanel({
 }: {
   analysis: AnalysisViewModel;
 }): ReactElement {
+  const {playback, distribution} = analysis;
+  const isWaiting = playback.isPlaying && !distribution.result;
   return (
     <>
       <Card>
@@ -20,10 +22,12 @@ export function OutcomesPanel({
           title={getText('odds.title')}
           caption={formatEstimateCaption(analysis.skillLevel)}
         />
-        {analysis.playback.calledShot ? (
-          <OutcomeChart {...analysis.distribution} />
+        {playback.calledShot && !isWaiting ? (
+          <OutcomeChart {...distribution} />
         ) : (
-          <Text color="muted">{getText('analysis.needsShot')}</Text>
+          <Text color="muted">
+            {getText(isWaiting ? 'odds.waiting' : 'analysis.needsShot')}
+          </Text>
         )}
       </Card>
       <WinProbabilityCard situation={analysis.record.situation} />

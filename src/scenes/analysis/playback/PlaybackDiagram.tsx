@@ -36,9 +36,11 @@ export function PlaybackDiagram({
         [...sequence.shots, variation?.shot],
       );
   const movingShot = isMidShot ? shot : undefined;
-  const stationaryStones = stones.filter(
-    stone => !movingShot?.tracks.some(track => track.stoneId === stone.id),
-  );
+  const stationaryStones = movingShot
+    ? stones.filter(
+        stone => !movingShot.tracks.some(track => track.stoneId === stone.id),
+      )
+    : stones;
 
   return (
     <>
@@ -54,7 +56,7 @@ export function PlaybackDiagram({
             <SheetDiagram
               viewport={viewport}
               stones={stationaryStones}
-              hidesMarks={isMidShot}>
+              hidesBadges={isMidShot}>
               {scatterPositions && !isMidShot && (
                 <ShooterScatter
                   viewport={viewport}

@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {startTransition, useMemo, useState} from 'react';
 import {useStableCallback} from 'components/hooks/useStableCallback';
 import type {SheetStone, SituationRecord} from 'domain/types';
 import {previewSequence, type Sequence, type ShotPreview} from 'simulation';
@@ -75,7 +75,9 @@ export function usePlayback(
     ) {
       stepForward();
     } else {
-      setState({stepIndex: stepIndex + 1, phase: 'playing'});
+      startTransition(() =>
+        setState({stepIndex: stepIndex + 1, phase: 'playing'}),
+      );
     }
   });
 

@@ -1,4 +1,4 @@
-import {useEffect, useMemo} from 'react';
+import {startTransition, useEffect, useMemo} from 'react';
 import {useDoubleTapGuard} from 'components/hooks/useDoubleTapGuard';
 import {useSlicedTask} from 'components/hooks/useSlicedTask';
 import {useToast} from 'components/Toast';
@@ -149,7 +149,9 @@ export function useSuggestionsViewModel(
   const bestShot = isVisible ? suggestions?.at(0)?.shot : undefined;
   useEffect(() => {
     if (bestShot) {
-      showVariation({label: formatLabel(0), shot: bestShot});
+      startTransition(() =>
+        showVariation({label: formatLabel(0), shot: bestShot}),
+      );
     }
   }, [bestShot, showVariation]);
 

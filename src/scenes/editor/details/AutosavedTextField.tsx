@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {DiscardGuard} from 'components/Dialog/DiscardGuard';
 import {TextField, type TextFieldProps} from 'components/TextField';
 import {validateText} from 'domain/fieldSchemas';
@@ -9,7 +9,7 @@ import {useFieldDraft} from './useFieldDraft';
 type Props = FieldBinding<'title' | 'objective' | 'opponent' | 'iceNote'> &
   Omit<TextFieldProps, 'error' | 'onChange'>;
 
-export function AutosavedTextField({
+export const AutosavedTextField = memo(function AutosavedTextField({
   fieldName,
   value,
   onChange,
@@ -49,4 +49,4 @@ export function AutosavedTextField({
       />
     </>
   );
-}
+});

@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider';
-import {useState, type ReactElement} from 'react';
+import {memo, useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {Field} from 'components/Field';
 import {Text} from 'components/Text';
@@ -18,7 +18,7 @@ interface Props extends FieldBinding<keyof typeof ICE_RANGES> {
 }
 
 /** Stores the value on release, because each new value recalibrates the ice model. */
-export function IceSlider({
+export const IceSlider = memo(function IceSlider({
   fieldName,
   value,
   formatValue,
@@ -64,4 +64,4 @@ export function IceSlider({
       </Stepper>
     </Field>
   );
-}
+});

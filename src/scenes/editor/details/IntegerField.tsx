@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {Field} from 'components/Field';
 import {TextInput} from 'components/TextInput';
 import {parseInteger} from 'domain/fieldSchemas';
@@ -18,7 +18,7 @@ interface Props {
   onClear?: () => void;
 }
 
-export function IntegerField({
+export const IntegerField = memo(function IntegerField({
   fieldName,
   value,
   max = INTEGER_RANGES[fieldName].max,
@@ -88,4 +88,4 @@ export function IntegerField({
       </Stepper>
     </Field>
   );
-}
+});

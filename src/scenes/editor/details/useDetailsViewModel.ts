@@ -1,3 +1,5 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
+import {useMemo} from 'react';
 import {useAppDispatch} from 'data/redux/hooks';
 import {situationActions} from 'data/redux/situations';
 import type {Situation, SituationDetails} from 'domain/types';
@@ -16,14 +18,22 @@ interface DetailsViewModel {
 
 export function useDetailsViewModel(situation: Situation): DetailsViewModel {
   const dispatch = useAppDispatch();
+  // Each field keeps one handler, so that typing in one does not re-render the others.
+  const getChangeHandler = useMemo(
+    () =>
+      weakMapMemoize(
+        (fieldName: string) => (value: unknown) =>
+          dispatch(
+            situationActions.updateDetails(situation.id, {[fieldName]: value}),
+          ),
+      ),
+    [dispatch, situation.id],
+  );
   return {
     bindField: fieldName => ({
       fieldName,
       value: situation[fieldName],
-      onChange: value =>
-        dispatch(
-          situationActions.updateDetails(situation.id, {[fieldName]: value}),
-        ),
+      onChange: getChangeHandler(fieldName),
     }),
   };
 }
