@@ -13,6 +13,7 @@ import {createAppStore, type AppStore} from 'data/redux/store';
 import {applyLanguage} from 'i18n';
 import {RootNavigator} from 'scenes';
 import {Shell} from 'scenes/shell';
+import {ErrorBoundary} from 'scenes/shell/ErrorBoundary';
 import {ServicesContext} from 'services/context';
 import type {Services} from 'services/types';
 
@@ -40,11 +41,13 @@ export function App({services}: {services: Services}): ReactElement {
             <KeyboardProvider>
               <StatusBar barStyle="light-content" />
               <ToastProvider>
-                <OverlayProvider>
-                  <Shell onRetryLoad={retryLoad}>
-                    <RootNavigator />
-                  </Shell>
-                </OverlayProvider>
+                <ErrorBoundary>
+                  <OverlayProvider>
+                    <Shell onRetryLoad={retryLoad}>
+                      <RootNavigator />
+                    </Shell>
+                  </OverlayProvider>
+                </ErrorBoundary>
               </ToastProvider>
             </KeyboardProvider>
           </SafeAreaProvider>

@@ -174,7 +174,12 @@ export function listCallStates({
   ];
 }
 
-export function listDetailsStates({editor, fields}: Texts): AppState[] {
+export function listDetailsStates({
+  app,
+  common,
+  editor,
+  fields,
+}: Texts): AppState[] {
   const detailsTab = selectTab(editor.tab.details);
   const primaryAction = editor.brief;
   return [
@@ -188,6 +193,18 @@ export function listDetailsStates({editor, fields}: Texts): AppState[] {
         fillField(fields.title, ''),
       ],
       primaryAction,
+    },
+    {
+      name: 'editor-missing',
+      steps: [
+        SAMPLE_ROW,
+        detailsTab,
+        fillField(fields.opponent, 'Club '.repeat(20)),
+        common.menu,
+        common.delete,
+        common.delete,
+      ],
+      primaryAction: app.backToBook,
     },
     {
       name: 'details-number-error',

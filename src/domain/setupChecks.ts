@@ -1,8 +1,8 @@
 // Each check finds a setup that cannot occur in a game. Scenes show it as a
 // hint and never block the edit.
 import {getScheduledStone, isEndComplete} from './game';
-import {countStones} from './stones';
-import {STONE_COLORS, type SituationRecord} from './types';
+import {countStones, getOpposingColor} from './stones';
+import {STONE_COLORS, type Call, type SituationRecord} from './types';
 
 export function hasMoreStonesThanThrown({
   situation,
@@ -36,10 +36,13 @@ export function hasMoreCallsThanStones({
   return isEndComplete(situation, calls.length - 1);
 }
 
-export function hasFirstCallOutOfTurn({
+export function findCallOutOfTurn({
   situation,
   calls,
-}: SituationRecord): boolean {
-  const thrower = getScheduledStone(situation, 0)?.thrower ?? null;
-  return thrower !== null && calls.length > 0 && calls[0].thrower !== thrower;
+}: SituationRecord): Call | undefined {
+  return calls.find(
+    call =>
+      getScheduledStone(situation, call.order)?.thrower ===
+      getOpposingColor(call.thrower),
+  );
 }

@@ -28,10 +28,6 @@ export function formatEndAndScore(situation: Situation): string {
   ]);
 }
 
-export function formatGameSummary(situation: Situation): string {
-  return joinParts([formatOpponent(situation), formatEndAndScore(situation)]);
-}
-
 export function formatHammer({hammer}: Situation): string {
   return getText(`situation.hammer.${hammer}`);
 }

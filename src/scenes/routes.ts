@@ -5,9 +5,12 @@ import type {
 import type {PlaybookKey} from 'data/playbook';
 import type {SituationRecord} from 'domain/types';
 
+export const EDITOR_TABS = ['house', 'calls', 'details'] as const;
+export type EditorTab = (typeof EDITOR_TABS)[number];
+
 export type RouteParameters = {
   SituationList: undefined;
-  Editor: {situationId: string};
+  Editor: {situationId: string; initialTab?: EditorTab};
   /** Without `callId`, the form adds a call. */
   CallForm: {situationId: string; callId?: string};
   Analysis: {situationId: string};

@@ -1,5 +1,5 @@
 import {
-  hasFirstCallOutOfTurn,
+  findCallOutOfTurn,
   hasMoreCallsThanStones,
   hasMoreStonesThanThrown,
 } from 'domain/setupChecks';
@@ -50,9 +50,9 @@ test.each([
   'with hammer %s, a red call for stone 2 is out of turn: %s',
   (hammer, expected) => {
     expect(
-      hasFirstCallOutOfTurn(
+      findCallOutOfTurn(
         buildRecord({hammer, nextStoneNumber: 2, calls: [{thrower: 'red'}]}),
-      ),
+      ) !== undefined,
     ).toBe(expected);
   },
 );

@@ -96,7 +96,7 @@ test('the shared text gives the broom and the hog-to-hog time', async () => {
 
   expect(sharing.shareText).toHaveBeenCalledWith(
     expect.stringContaining(
-      'Broom at the edge of the eight-foot, right · about 14.0 s hog to hog',
+      'Broom at the edge of the eight-foot, right · about 14.0\u00a0s hog to hog',
     ),
   );
 });

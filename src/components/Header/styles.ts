@@ -15,6 +15,8 @@ export default StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.xl,
     boxShadow: shadows.accent,
+    // Keeps the glow above opaque content.
+    zIndex: 1,
   },
   titles: {flex: 1, paddingRight: spacing.xs},
 });

@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 import {View, type ViewStyle} from 'react-native';
-import type {Score} from 'domain/count';
 import {formatShortCount} from 'formatters/count';
 import {formatPercentage, roundToPercentages} from 'formatters/number';
 import {getText} from 'i18n';
@@ -12,11 +11,13 @@ import {ProgressBar} from '../ProgressBar';
 import {Text} from '../Text';
 import styles from './styles';
 
-const SHADE_OPACITIES = [1, 0.68, 0.45, 0.3];
+const SHADE_OPACITIES = [1, 0.74, 0.54, 0.4];
 const MIN_SHOWN_VIOLATION_RATE = 0.005;
 
-/** A team's largest count has its full color, and smaller ones are darker. */
-function getSwatchStyle(score: Score, scores: Score[]): ViewStyle {
+type Scores = OutcomeDistribution['scores'];
+
+/** A team's most probable count has its full color, and the others are darker. */
+function getSwatchStyle(score: Scores[number], scores: Scores): ViewStyle {
   const {scoringColor} = score;
   if (scoringColor === 'none' || scoringColor === 'measure') {
     return {
@@ -24,7 +25,9 @@ function getSwatchStyle(score: Score, scores: Score[]): ViewStyle {
     };
   }
   const shadeIndex = scores.filter(
-    other => other.scoringColor === scoringColor && other.count > score.count,
+    other =>
+      other.scoringColor === scoringColor &&
+      other.probability > score.probability,
   ).length;
   return {
     backgroundColor: colors[scoringColor],
@@ -70,11 +73,13 @@ export function OutcomeChart({
           </View>
         ))}
       </View>
-      <Text variant="strong" color="highlight">
-        {getText('odds.successRate', {
-          percentage: formatPercentage(result.successRate),
-        })}
-      </Text>
+      {!result.isCallFaulty && (
+        <Text variant="strong" color="highlight">
+          {getText('odds.successRate', {
+            percentage: formatPercentage(result.successRate),
+          })}
+        </Text>
+      )}
       {result.violationRate >= MIN_SHOWN_VIOLATION_RATE && (
         <Note
           text={getText('odds.violationRate', {

@@ -7,6 +7,9 @@ import {Text} from '../Text';
 import {Touchable} from '../Touchable';
 import styles from './styles';
 
+/** Shared equally; the rest of the width goes to the longer labels. */
+const MIN_SEGMENTS_WIDTH_PERCENT = 84;
+
 export interface Segment<Value> {
   value: Value;
   label: string;
@@ -49,7 +52,10 @@ export function SegmentedControl<Value extends string | number>({
             aria-label={segment.label}
             aria-selected={isTabList ? isSelected : undefined}
             aria-checked={isTabList ? undefined : isSelected}
-            style={[styles.segment, {minWidth: `${90 / segments.length}%`}]}
+            style={[
+              styles.segment,
+              {minWidth: `${MIN_SEGMENTS_WIDTH_PERCENT / segments.length}%`},
+            ]}
             onPress={() => onChange(segment.value)}>
             <View
               style={[

@@ -3,6 +3,7 @@ import type {StyleProp, ViewStyle} from 'react-native';
 import type {SheetStone} from 'domain/types';
 import {formatDiagramLabel} from 'formatters/stone';
 import type {ShotPreview} from 'simulation';
+import {useScreenLayout} from 'theme';
 import {SheetDiagram} from './index';
 import {getAspectRatio, getDiagramRegion, type Region} from './regions';
 import {SheetFrame} from './SheetFrame';
@@ -13,24 +14,31 @@ interface Props {
   shot?: ShotPreview;
   region?: Region;
   highlightedStoneIds?: string[];
+  /** Fills the width at a fixed height. Otherwise the height follows the width. */
+  isFullWidth?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-/** A framed position with the path of one shot. Its height follows its width. */
+/** A framed position with the path of one shot. */
 export function ShotDiagram({
   stones,
   shot,
   region = getDiagramRegion(stones, [shot]),
   highlightedStoneIds,
+  isFullWidth,
   style,
 }: Props): ReactElement {
+  const {isShort} = useScreenLayout();
+  const sizeStyle = isFullWidth
+    ? {height: isShort ? 260 : 350}
+    : {aspectRatio: getAspectRatio(region)};
   return (
     <SheetFrame
       accessible
       role="img"
       aria-label={formatDiagramLabel(stones)}
       region={region}
-      style={[{aspectRatio: getAspectRatio(region)}, style]}>
+      style={[sizeStyle, style]}>
       {viewport => (
         <SheetDiagram
           viewport={viewport}

@@ -3,7 +3,8 @@ import {View} from 'react-native';
 import {calculateCount} from 'domain/count';
 import type {SituationRecord} from 'domain/types';
 import {formatShortCount} from 'formatters/count';
-import {formatGameSummary} from 'formatters/situation';
+import {formatEndAndScore, formatOpponent} from 'formatters/situation';
+import {joinParts} from 'formatters/text';
 import {CountBadge} from '../Badge/CountBadge';
 import {HouseThumbnail} from '../SheetDiagram/HouseThumbnail';
 import {Text} from '../Text';
@@ -22,23 +23,33 @@ export function SituationSummary({
   ...touchableProps
 }: Props): ReactElement {
   const count = calculateCount(record.stones);
-  const gameSummary = formatGameSummary(record.situation);
+  const opponent = formatOpponent(record.situation);
+  const endAndScore = formatEndAndScore(record.situation);
   return (
     <Touchable
-      aria-label={[
-        record.situation.title,
-        gameSummary,
-        formatShortCount(count),
-        caption,
-      ].join(', ')}
+      aria-label={joinParts(
+        [
+          record.situation.title,
+          opponent,
+          endAndScore,
+          formatShortCount(count),
+          caption,
+        ],
+        ', ',
+      )}
       style={styles.row}
       {...touchableProps}>
       <HouseThumbnail stones={record.stones} />
       <View style={styles.texts}>
         <Text variant="heading">{record.situation.title}</Text>
-        <Text variant="caption" color="muted">
-          {gameSummary}
-        </Text>
+        <View style={styles.gameSummary}>
+          {opponent !== null && (
+            <Text variant="caption" color="muted">{`${opponent} ·`}</Text>
+          )}
+          <Text variant="caption" color="muted">
+            {endAndScore}
+          </Text>
+        </View>
         <View style={styles.footer}>
           <CountBadge count={count} />
           <Text variant="caption" color="muted">

@@ -10,6 +10,7 @@ export default StyleSheet.create({
     paddingRight: spacing.md,
   },
   texts: {flex: 1, gap: 2},
+  gameSummary: {...layouts.wrappingRow, columnGap: spacing.xs},
   footer: {
     ...layouts.wrappingRow,
     justifyContent: 'space-between',

@@ -88,7 +88,7 @@ export function StoneMarks({
         <Circle
           cx={x}
           cy={y}
-          r={radius + 1.3 * badgeRadius}
+          r={radius + 0.85 * badgeRadius}
           fill="none"
           stroke={colors.ink}
           strokeWidth={1.5}

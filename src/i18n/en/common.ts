@@ -62,7 +62,7 @@ export default {
     decimalSeparator: '.',
     centimeters: '%{value} cm',
     meterSymbol: 'm',
-    seconds: '%{value} s',
+    seconds: '%{value}\u00a0s',
     feet: '%{value} ft',
     percentage: '%{value}%',
     oneToTen: 'one two three four five six seven eight nine ten',

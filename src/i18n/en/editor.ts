@@ -13,7 +13,7 @@ export default {
   },
   house: {
     emptyHint:
-      'Drag a stone from + Red or + Yellow onto the ice, or tap to add one.',
+      'Drag a stone from +\u00a0Red or +\u00a0Yellow onto the ice, or tap to add one.',
     remainingStones: {one: '1 stone left', other: '%{count} stones left'},
     zoomIn: 'Zoom to the house',
     zoomOut: 'Show the full sheet',
@@ -43,7 +43,7 @@ export default {
     noTarget: 'Set a target to see the path and the broom.',
     moveEarlier: 'Move earlier',
     moveLater: 'Move later',
-    outOfTurn: 'By the stone number, the next rock is the other team’s.',
+    outOfTurn: 'By the stone number, call %{number} is the other team’s rock.',
     tooManyCalls: 'There are more calls than stones left in the end.',
   },
   details: {

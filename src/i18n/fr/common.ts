@@ -62,7 +62,7 @@ export default {
     decimalSeparator: ',',
     centimeters: '%{value} cm',
     meterSymbol: 'm',
-    seconds: '%{value} s',
+    seconds: '%{value}\u00a0s',
     feet: '%{value} pi',
     percentage: '%{value} %',
     oneToTen: 'un deux trois quatre cinq six sept huit neuf dix',

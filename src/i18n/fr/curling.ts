@@ -114,7 +114,7 @@ export default {
     avoid: 'À éviter',
     avoidMiss: 'À éviter : %{miss}',
     none: 'Aucun lancer prévu',
-    add: 'Ajouter un lancer',
+    add: 'Nouveau lancer',
     edit: 'Modifier le lancer',
     limitReached: 'Le plan est complet à %{max} lancers.',
   },

@@ -47,7 +47,7 @@ export default {
     moveEarlier: 'Jouer plus tôt',
     moveLater: 'Jouer plus tard',
     outOfTurn:
-      'Selon son numéro, la prochaine pierre revient à l’autre équipe.',
+      'Selon l’ordre des pierres, le lancer %{number} revient à l’autre équipe.',
     tooManyCalls: 'Il y a plus de lancers que de pierres à jouer dans ce bout.',
   },
   details: {

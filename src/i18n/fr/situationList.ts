@@ -1,5 +1,5 @@
 export default {
-  title: 'Carnet de stratégie',
+  title: 'Carnet de jeu',
   search: 'Titre ou adversaire',
   clearSearch: 'Effacer la recherche',
   newSituation: 'Nouvelle situation',

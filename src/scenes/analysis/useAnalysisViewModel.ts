@@ -34,6 +34,8 @@ export interface AnalysisViewModel {
   distribution: TaskState<OutcomeDistribution>;
   scatterPositions: Point[] | undefined;
   warnings: string[];
+  /** Explains a step that has no shot to analyze. */
+  noShotMessage: string;
   callWithoutTarget: Call | undefined;
   continuationBlocker: ContinuationBlocker | null;
   selectTab: (tab: AnalysisTab) => void;
@@ -90,10 +92,9 @@ export function useAnalysisViewModel(
     stones: playback.stones,
     playedCount: playback.playedCount,
   };
+  const isPastLastStone = isEndComplete(record.situation, stepIndex);
   const hasStoppedEarly =
-    !calledShot &&
-    !playback.variation &&
-    !isEndComplete(record.situation, stepIndex);
+    !calledShot && !playback.variation && !isPastLastStone;
 
   const continueFromHere = useDoubleTapGuard(() => {
     const {payload: newRecord} = dispatch(
@@ -116,6 +117,9 @@ export function useAnalysisViewModel(
         ? distribution.result?.shooterPositions
         : undefined,
     warnings: listWarnings(playback),
+    noShotMessage: getText(
+      isPastLastStone ? 'ideas.endComplete' : 'analysis.needsShot',
+    ),
     callWithoutTarget: hasStoppedEarly ? record.calls.at(stepIndex) : undefined,
     continuationBlocker: findContinuationBlocker(continuation),
     selectTab: tab =>

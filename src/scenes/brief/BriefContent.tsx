@@ -52,7 +52,12 @@ export function BriefContent({ref, record, shot}: Props): ReactElement {
         <View style={styles.countRow}>
           <CountHeadline count={calculateCount(stones)} />
         </View>
-        <ShotDiagram stones={stones} shot={shot} style={styles.diagram} />
+        <ShotDiagram
+          isFullWidth
+          stones={stones}
+          shot={shot}
+          style={styles.diagram}
+        />
       </Card>
 
       <Card isFeatured>

@@ -21,7 +21,7 @@ export default StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
   },
-  diagram: {width: '100%', aspectRatio: 1.08, borderRadius: 0},
+  diagram: {borderRadius: 0},
 
   nextRockHeader: {
     ...layouts.wrappingRow,

@@ -9,6 +9,7 @@ import {Screen} from 'components/Screen';
 import {SegmentedControl} from 'components/SegmentedControl';
 import type {SituationRecord} from 'domain/types';
 import {getText} from 'i18n';
+import type {EditorTab} from '../routes';
 import {CallsTab} from './calls';
 import {DetailsTab} from './details';
 import {HouseTab} from './house';
@@ -17,8 +18,16 @@ import styles from './styles';
 import {TabPanel} from './TabPanel';
 import {useEditorViewModel} from './useEditorViewModel';
 
-export function EditorScene({record}: {record: SituationRecord}): ReactElement {
-  const viewModel = useEditorViewModel(record);
+interface Props {
+  record: SituationRecord;
+  initialTab?: EditorTab;
+}
+
+export function EditorScene({
+  record,
+  initialTab = 'house',
+}: Props): ReactElement {
+  const viewModel = useEditorViewModel(record, initialTab);
   const {activeTab, isSplit} = viewModel;
   const isHouseVisible = isSplit || activeTab === 'house';
 

@@ -12,19 +12,17 @@ import type {SituationRecord} from 'domain/types';
 import {getText} from 'i18n';
 import {useServices} from 'services/context';
 import {useScreenLayout} from 'theme';
-import type {Navigation} from '../routes';
+import {EDITOR_TABS, type EditorTab, type Navigation} from '../routes';
 
-const TABS = ['house', 'calls', 'details'] as const;
-type Tab = (typeof TABS)[number];
 type EditorOverlay = 'menu' | 'deleteConfirmation';
 
 interface EditorViewModel {
   isSplit: boolean;
-  tabs: readonly Tab[];
-  activeTab: Tab;
+  tabs: readonly EditorTab[];
+  activeTab: EditorTab;
   overlay: EditorOverlay | null;
   menuItems: MenuItem[];
-  selectTab: (tab: Tab) => void;
+  selectTab: (tab: EditorTab) => void;
   openBrief: () => void;
   openMenu: () => void;
   closeOverlay: () => void;
@@ -32,7 +30,10 @@ interface EditorViewModel {
   goBack: () => void;
 }
 
-export function useEditorViewModel(record: SituationRecord): EditorViewModel {
+export function useEditorViewModel(
+  record: SituationRecord,
+  initialTab: EditorTab,
+): EditorViewModel {
   const situationId = record.situation.id;
   const dispatch = useAppDispatch();
   const navigation = useNavigation<Navigation>();
@@ -42,10 +43,12 @@ export function useEditorViewModel(record: SituationRecord): EditorViewModel {
     showToast(getText('brief.shareFailed'), 'warning'),
   );
   const {isSplit} = useScreenLayout();
-  const [selectedTab, setSelectedTab] = useState<Tab>('house');
+  const [selectedTab, setSelectedTab] = useState(initialTab);
   const [overlay, setOverlay] = useState<EditorOverlay | null>(null);
   // In the split layout the house has its own panel.
-  const tabs: readonly Tab[] = isSplit ? TABS.slice(1) : TABS;
+  const tabs: readonly EditorTab[] = isSplit
+    ? EDITOR_TABS.slice(1)
+    : EDITOR_TABS;
 
   useEffect(() => {
     dispatch(
@@ -57,7 +60,10 @@ export function useEditorViewModel(record: SituationRecord): EditorViewModel {
     const {payload: duplicate} = dispatch(
       situationActions.duplicateSituation(record),
     );
-    navigation.popTo('Editor', {situationId: duplicate.situation.id});
+    navigation.popTo('Editor', {
+      situationId: duplicate.situation.id,
+      initialTab: selectedTab,
+    });
     showToast(getText('editor.editingCopy'), 'success');
   }
 

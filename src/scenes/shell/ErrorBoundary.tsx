@@ -1,6 +1,8 @@
 import {Component, type ReactNode} from 'react';
+import {SafeAreaView} from 'react-native-safe-area-context';
 import {MessageScreen} from 'components/MessageScreen';
 import {getText} from 'i18n';
+import styles from './styles';
 
 interface State {
   hasError: boolean;
@@ -19,13 +21,15 @@ export class ErrorBoundary extends Component<{children: ReactNode}, State> {
       return this.props.children;
     }
     return (
-      <MessageScreen
-        icon="alert-circle-outline"
-        title={getText('app.errorTitle')}
-        message={getText('app.errorMessage')}
-        actionLabel={getText('app.backToBook')}
-        onAction={() => this.setState({hasError: false})}
-      />
+      <SafeAreaView style={styles.shell}>
+        <MessageScreen
+          icon="alert-circle-outline"
+          title={getText('app.errorTitle')}
+          message={getText('app.errorMessage')}
+          actionLabel={getText('app.backToBook')}
+          onAction={() => this.setState({hasError: false})}
+        />
+      </SafeAreaView>
     );
   }
 }

@@ -6,7 +6,6 @@ import {MessageScreen} from 'components/MessageScreen';
 import {Note} from 'components/Note';
 import {BoardOrientationContext} from 'components/SheetDiagram/orientation';
 import {getText} from 'i18n';
-import {ErrorBoundary} from './ErrorBoundary';
 import {LaunchScreen} from './LaunchScreen';
 import styles from './styles';
 import {useShellViewModel} from './useShellViewModel';
@@ -37,7 +36,7 @@ export function Shell({onRetryLoad, children}: Props): ReactElement {
       )}
       {viewModel.loadStatus === 'loaded' && (
         <BoardOrientationContext value={viewModel.boardOrientation}>
-          <ErrorBoundary>{children}</ErrorBoundary>
+          {children}
         </BoardOrientationContext>
       )}
       {viewModel.loadStatus === 'failed' && (

@@ -12,6 +12,7 @@ import {RecordList} from 'components/RecordList';
 import {Screen} from 'components/Screen';
 import {formatRelativeTime} from 'formatters/date';
 import {getText} from 'i18n';
+import {useScreenLayout} from 'theme';
 import {BookNotices} from './BookNotices';
 import {EmptyBook} from './EmptyBook';
 import {NewSituationSheet} from './new-situation';
@@ -25,6 +26,8 @@ export function SituationListScene(): ReactElement {
   const viewModel = useSituationListViewModel();
   const {overlay, rowActions, currentTime} = viewModel;
   const noticesViewModel = useNoticesViewModel();
+  const {isShort} = useScreenLayout();
+  const areNoticesLast = viewModel.isBookEmpty && !isShort;
 
   const notices = noticesViewModel.hasNotices ? (
     <BookNotices viewModel={noticesViewModel} />
@@ -75,7 +78,7 @@ export function SituationListScene(): ReactElement {
             actions={rowActions}
           />
         )}
-        ListHeaderComponent={viewModel.isBookEmpty ? null : notices}
+        ListHeaderComponent={areNoticesLast ? null : notices}
         ListEmptyComponent={
           viewModel.isBookEmpty ? (
             <EmptyBook onBrowse={viewModel.openPlaybook} />
@@ -83,7 +86,7 @@ export function SituationListScene(): ReactElement {
             noResults
           )
         }
-        ListFooterComponent={viewModel.isBookEmpty ? notices : null}
+        ListFooterComponent={areNoticesLast ? notices : null}
       />
       <Footer>
         <Button

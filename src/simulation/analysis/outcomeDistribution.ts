@@ -18,6 +18,8 @@ export interface OutcomeDistribution {
   scores: (Score & {probability: number})[];
   /** How often the shot comes off as called. */
   successRate: number;
+  /** True when the error-free shot wrecks or is illegal, which makes `successRate` meaningless. */
+  isCallFaulty: boolean;
   violationRate: number;
   /** Where the shooter rests, for a subset of the samples. */
   shooterPositions: Point[];
@@ -94,6 +96,8 @@ export function* sampleOutcomes(
           getSignedPoints(first, setup.thrower),
       ),
     successRate: successCount / DISTRIBUTION_SAMPLE_COUNT,
+    isCallFaulty:
+      shot.warning === 'wreck' || shot.outcome.violatedRule !== null,
     violationRate: violationCount / DISTRIBUTION_SAMPLE_COUNT,
     shooterPositions,
   };

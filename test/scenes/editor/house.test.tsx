@@ -4,7 +4,6 @@ import {
   relaunchApp,
   performAccessibilityAction,
   pressButton,
-  pressControl,
   readSavedRecords,
   renderEditor,
   submitText,
@@ -16,21 +15,23 @@ async function renderSelectedStone() {
   return services;
 }
 
-test.each([
-  ['5 cm', 'Move left', {x: -0.05, y: 1}],
-  ['20 cm', 'Move up', {x: 0, y: 1.2}],
-])(
-  'a %s step with "%s" moves the stone to %j',
-  async (step, buttonName, expectedPosition) => {
-    const {fileSystem} = await renderSelectedStone();
+test('a nudge moves the stone 5 cm', async () => {
+  const {fileSystem} = await renderSelectedStone();
 
-    await pressControl('radio', step);
-    await pressButton(buttonName);
+  await pressButton('Move left');
 
-    const [{stones}] = await readSavedRecords(fileSystem);
-    expect(stones[0]).toMatchObject(expectedPosition);
-  },
-);
+  const [{stones}] = await readSavedRecords(fileSystem);
+  expect(stones[0]).toMatchObject({x: -0.05, y: 1});
+});
+
+test('the coarse step moves the stone 20 cm', async () => {
+  await renderSelectedStone();
+
+  await pressButton('Step, 5 cm');
+  await pressButton('Move up');
+
+  expect(screen.getByLabelText('From tee')).toHaveDisplayValue('1.200');
+});
 
 test('a coordinate that is not a number shows an error', async () => {
   await renderSelectedStone();

@@ -22,7 +22,7 @@ export function MissesPanel({
   if (tiles.length === 0) {
     return (
       <Card>
-        <Text color="muted">{getText('analysis.needsShot')}</Text>
+        <Text color="muted">{analysis.noShotMessage}</Text>
       </Card>
     );
   }

@@ -26,7 +26,7 @@ export function OutcomesPanel({
           <OutcomeChart {...distribution} />
         ) : (
           <Text color="muted">
-            {getText(isWaiting ? 'odds.waiting' : 'analysis.needsShot')}
+            {isWaiting ? getText('odds.waiting') : analysis.noShotMessage}
           </Text>
         )}
       </Card>

@@ -65,6 +65,17 @@ export function Transport({record, playback}: Props): ReactElement {
     joinParts([title, caption, `${countCaption} ${formatCount(count)}`], ', '),
   );
 
+  const description = (
+    <View
+      accessible
+      style={isNarrow ? styles.descriptionRow : styles.descriptionColumn}>
+      <Text variant="strong">{title}</Text>
+      <Text variant="caption" color="muted">
+        {caption}
+      </Text>
+    </View>
+  );
+
   return (
     <View style={styles.transport}>
       <View style={styles.buttons}>
@@ -90,12 +101,7 @@ export function Transport({record, playback}: Props): ReactElement {
           onPress={playback.stepForward}
         />
       </View>
-      <View accessible style={styles.description}>
-        <Text variant="strong">{title}</Text>
-        <Text variant="caption" color="muted">
-          {caption}
-        </Text>
-      </View>
+      {!isNarrow && description}
       <View
         accessible
         testID="step-count"
@@ -105,6 +111,7 @@ export function Transport({record, playback}: Props): ReactElement {
         </Text>
         <CountBadge count={count} />
       </View>
+      {isNarrow && description}
     </View>
   );
 }

@@ -9,7 +9,18 @@ export default StyleSheet.create({
     rowGap: spacing.xs,
   },
   buttons: {flexDirection: 'row', gap: spacing.xs},
-  description: {flexGrow: 1, maxWidth: '100%'},
+  descriptionColumn: {flexGrow: 1, flexBasis: 112},
+  descriptionRow: {
+    ...layouts.wrappingRow,
+    columnGap: spacing.sm,
+    width: '100%',
+  },
   countColumn: {alignItems: 'center'},
-  countRow: {...layouts.wrappingRow, gap: spacing.sm, width: '100%'},
+  countRow: {
+    ...layouts.wrappingRow,
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+    maxWidth: '100%',
+  },
 });

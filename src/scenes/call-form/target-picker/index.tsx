@@ -73,11 +73,14 @@ export function TargetPicker(props: TargetPickerProps): ReactElement {
       <View style={isSplit ? styles.reservedDetails : styles.details}>
         {target && (
           <View style={styles.actions}>
-            <NudgePad
-              position={target}
-              stepMeters={viewModel.nudgeStepMeters}
-              onNudge={setTarget}
-            />
+            {/* Not stretched, so the arrows stay under the finger when the purpose beside them changes. */}
+            <View>
+              <NudgePad
+                position={target}
+                stepMeters={viewModel.nudgeStepMeters}
+                onNudge={setTarget}
+              />
+            </View>
             {suggestedPurpose !== null && (
               <Button
                 variant="pill"
@@ -86,6 +89,7 @@ export function TargetPicker(props: TargetPickerProps): ReactElement {
                 aria-label={getText('callForm.usePurpose', {
                   purpose: suggestedPurpose,
                 })}
+                style={styles.purposeButton}
                 onPress={viewModel.applySuggestedPurpose}
               />
             )}

@@ -9,5 +9,6 @@ export default StyleSheet.create({
   details: {gap: spacing.sm},
   // Beside the fields the diagram fills the spare height, which must not change during a drag.
   reservedDetails: {gap: spacing.sm, minHeight: 96},
+  purposeButton: {flexGrow: 1},
   actions: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs},
 });

@@ -17,6 +17,9 @@ import {CallItem} from './CallItem';
 import styles from './styles';
 import {useCallsViewModel} from './useCallsViewModel';
 
+// By default a dragged row is translucent, and its text mixes with the row under it.
+const DRAGGED_CELL_STYLE = {opacity: 1};
+
 export function CallsTab({record}: {record: SituationRecord}): ReactElement {
   const viewModel = useCallsViewModel(record);
   const {menuCall} = viewModel;
@@ -44,6 +47,7 @@ export function CallsTab({record}: {record: SituationRecord}): ReactElement {
           renderItem={({item}) => (
             <CallItem record={record} call={item} viewModel={viewModel} />
           )}
+          cellAnimations={DRAGGED_CELL_STYLE}
           indicatorStyle="white"
           style={styles.list}
           contentContainerStyle={styles.listContent}

@@ -11,8 +11,12 @@ export default StyleSheet.create({
   addButton: {flexGrow: 1},
 
   // Items have margins, because the list computes drag offsets without gaps.
-  card: {gap: 0, marginBottom: spacing.sm, paddingTop: spacing.xs},
-  cardHeader: {...layouts.row, marginRight: -spacing.md},
+  card: {gap: 0, marginBottom: spacing.sm, paddingTop: spacing.sm},
+  cardHeader: {
+    ...layouts.row,
+    marginRight: -spacing.md,
+    marginBottom: spacing.xs,
+  },
   cardBody: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -5,10 +5,7 @@ import {useAppDispatch} from 'data/redux/hooks';
 import {situationActions} from 'data/redux/situations';
 import {canAddCall} from 'domain/calls';
 import {MAX_CALL_COUNT} from 'domain/limits';
-import {
-  hasFirstCallOutOfTurn,
-  hasMoreCallsThanStones,
-} from 'domain/setupChecks';
+import {findCallOutOfTurn, hasMoreCallsThanStones} from 'domain/setupChecks';
 import type {Call, SituationRecord} from 'domain/types';
 import {getText} from 'i18n';
 import {useServices} from 'services/context';
@@ -31,8 +28,9 @@ function getHint(record: SituationRecord): string | null {
   if (!canAddCall(record)) {
     return getText('call.limitReached', {max: MAX_CALL_COUNT});
   }
-  if (hasFirstCallOutOfTurn(record)) {
-    return getText('calls.outOfTurn');
+  const callOutOfTurn = findCallOutOfTurn(record);
+  if (callOutOfTurn) {
+    return getText('calls.outOfTurn', {number: callOutOfTurn.order + 1});
   }
   return hasMoreCallsThanStones(record) ? getText('calls.tooManyCalls') : null;
 }

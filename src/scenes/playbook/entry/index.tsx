@@ -30,11 +30,7 @@ export function PlaybookEntryScene({
           </Text>
           <ThrowerLine situation={record.situation} callIndex={0} />
         </View>
-        <ShotDiagram
-          stones={record.stones}
-          shot={shot}
-          style={styles.diagram}
-        />
+        <ShotDiagram isFullWidth stones={record.stones} shot={shot} />
         <Text>
           {getText(`playbook.entries.${route.params.entryKey}.explanation`)}
         </Text>

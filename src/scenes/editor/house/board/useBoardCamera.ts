@@ -20,8 +20,8 @@ import {clampViewport, revealPosition} from './camera';
 
 const UNMEASURED_SIZE: Size = {width: 1, height: 1};
 
-/** Leaves room behind the back line for the floating buttons. */
-const ZOOMED_REGION: Region = {...HOUSE_REGION, minY: -2.5};
+/** Leaves room for the broom, and behind the back line for the floating buttons. */
+const ZOOMED_REGION: Region = {...HOUSE_REGION, halfWidth: 2.2, minY: -2.5};
 
 /** On a resize, a named framing is refitted and a viewport keeps its scale and center. */
 type Framing = 'fullSheet' | 'house' | Viewport;

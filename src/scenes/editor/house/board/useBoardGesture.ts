@@ -61,10 +61,11 @@ function usePanGesture(
             liveViewport.set(anchorViewport(viewport, position, event));
           }
         })
-        .onEnd((_event, isCompleted) => {
+        .onEnd((event, isCompleted) => {
           if (grab.get().stone) {
             finishDrag(isCompleted);
-          } else {
+          } else if (event.numberOfPointers < 2) {
+            // With two pointers a pinch has taken over, and commits when it ends.
             scheduleOnRN(commitViewport, liveViewport.get());
           }
         }),

@@ -5,7 +5,6 @@ import {useAnnouncement} from 'components/hooks/useAnnouncement';
 import {IconButton} from 'components/IconButton';
 import {NudgePad} from 'components/NudgePad';
 import {FINE_STEP_METERS} from 'components/NudgePad/useNudges';
-import {SegmentedControl} from 'components/SegmentedControl';
 import {StoneGlyph} from 'components/Stone/StoneGlyph';
 import {Text} from 'components/Text';
 import type {Stone} from 'domain/types';
@@ -13,9 +12,8 @@ import {formatButtonDistance, formatZone} from 'formatters/stone';
 import {getText} from 'i18n';
 import type {StoneActions} from '../useStoneActions';
 import {CoordinateField} from './CoordinateField';
+import {StepControl} from './StepControl';
 import styles from './styles';
-
-const COARSE_STEP_METERS = 0.2;
 
 interface Props {
   stone: Stone;
@@ -55,16 +53,7 @@ export function NudgePanel({stone, actions}: Props): ReactElement {
             actions.moveStone(stone.id, position, isRepeat)
           }
         />
-        <SegmentedControl
-          label={getText('nudge.step')}
-          segments={[FINE_STEP_METERS, COARSE_STEP_METERS].map(value => ({
-            value,
-            label: getText('units.centimeters', {value: 100 * value}),
-          }))}
-          value={stepMeters}
-          style={styles.stepControl}
-          onChange={setStepMeters}
-        />
+        <StepControl stepMeters={stepMeters} onChange={setStepMeters} />
       </View>
 
       <View key={stone.id} style={styles.row}>
