@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {colors, layouts, spacing, surfaces} from 'theme';
+import {colors, layouts, surfaces} from 'theme';
 
 export default StyleSheet.create({
   group: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
@@ -7,9 +7,9 @@ export default StyleSheet.create({
     ...surfaces.control,
     ...layouts.centered,
     flexGrow: 1,
-    minWidth: '31.5%',
+    minWidth: '31%',
     maxWidth: '100%',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: 2,
   },
   selected: {backgroundColor: colors.accent, borderColor: colors.accent},
 });

@@ -6,7 +6,7 @@ export default {
     yellow: 'Jaune %{points}',
     none: 'Aucune pierre dans la maison',
     measure: 'Trop serré — à mesurer',
-    short: {none: 'Aucun point', measure: 'À mesurer'},
+    short: {none: 'Aucun', measure: 'À mesurer'},
     laterMeasure: 'Mesure pour %{point}',
   },
   stone: {

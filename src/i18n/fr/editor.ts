@@ -24,7 +24,7 @@ export default {
       skipView: 'Passer à la vue du capitaine',
       throwerView: 'Passer à la vue du lanceur',
     },
-    tooManyStones: 'Plus de pierres que de lancers',
+    tooManyStones: 'Trop de pierres en jeu',
     protectedStones: {
       one: '%{count} pierre protégée',
       other: '%{count} pierres protégées',

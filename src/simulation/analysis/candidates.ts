@@ -44,7 +44,7 @@ function getFamily(
   return `${kind === 'tapBack' || kind === 'raise' ? 'tap' : 'takeout'}:${struckStoneId}`;
 }
 
-/** At takeout weight, a contact that removes nothing is luck and cannot be called. */
+/** At takeout weight, a contact that removes nothing is too thin to repeat. */
 function isGraze(
   {stones}: ShotSetup,
   weight: Weight,

@@ -3,6 +3,9 @@ import {getGameState, isLastStone} from 'domain/game';
 import type {Situation, StoneColor} from 'domain/types';
 import {getWinProbabilityAfterEnd} from './winProbability';
 
+/** Orders the scores of a game that is already decided, too little to change a displayed percentage. */
+const POINT_TIE_BREAK = 1e-6;
+
 /** The value, to the thrower, of the score that a shot leaves. */
 export type Objective = (score: Score) => number;
 
@@ -40,8 +43,10 @@ export function createObjective(
     (getWinProbabilityAfterEnd(gameState, 1) +
       getWinProbabilityAfterEnd(gameState, -1)) /
     2;
-  return score =>
-    score.scoringColor === 'measure'
+  return score => {
+    const points = getSignedPoints(score, thrower);
+    return score.scoringColor === 'measure'
       ? measureValue
-      : getWinProbabilityAfterEnd(gameState, getSignedPoints(score, thrower));
+      : getWinProbabilityAfterEnd(gameState, points) + POINT_TIE_BREAK * points;
+  };
 }

@@ -3,6 +3,7 @@ import {
   performAccessibilityAction,
   readSavedRecords,
   renderEditor,
+  selectMenuItem,
 } from '../../support/app';
 
 test('shows the empty state without calls', async () => {
@@ -24,4 +25,12 @@ test('a screen reader action reorders a call', async () => {
 
   const [{calls}] = await readSavedRecords(fileSystem);
   expect(calls.map(call => call.purpose)).toEqual(['Purpose 2', 'Purpose 1']);
+});
+
+test('a duplicate made from the Calls tab opens on that tab', async () => {
+  await renderEditor({}, 'Calls');
+
+  await selectMenuItem('Duplicate');
+
+  expect(screen.getByRole('tab', {name: 'Calls'})).toBeSelected();
 });

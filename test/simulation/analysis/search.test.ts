@@ -148,3 +148,12 @@ test('runs at most 12,000 simulations', () => {
   expect(simulationSpy.mock.calls.length).toBeGreaterThan(3000);
   expect(simulationSpy.mock.calls.length).toBeLessThanOrEqual(12_000);
 });
+
+test('plays for a point in a game that is already lost', () => {
+  const [best] = searchForRed({endNumber: 8, oppScore: 5});
+
+  expect(summarizeSuggestion(best)).toMatchObject({
+    scoringColor: 'red',
+    count: 1,
+  });
+});

@@ -13,8 +13,8 @@ export default StyleSheet.create({
   coordinateBox: {
     ...surfaces.control,
     ...layouts.row,
-    gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
+    gap: 2,
+    paddingHorizontal: 6,
   },
   coordinateInput: {
     flexGrow: 1,
