@@ -112,7 +112,12 @@ export function useSituationListViewModel(): SituationListViewModel {
     overlay,
     rowActions,
     setQuery,
-    openNewSituation: () => setOverlay({type: 'newSituation'}),
+    openNewSituation: () => {
+      // The second tap on Create reaches this button while the editor slides in.
+      if (navigation.isFocused()) {
+        setOverlay({type: 'newSituation'});
+      }
+    },
     openPlaybook: () => navigation.navigate('Playbook'),
     openSettings: () => navigation.navigate('Settings'),
     createSituation,

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {IconButton} from 'components/IconButton';
 import {DiagramControls} from 'components/SheetDiagram/DiagramControls';
+import {SHEET_HALF_WIDTH} from 'domain/sheet';
 import {getText} from 'i18n';
 import styles from './styles';
 import type {HouseViewModel} from './useHouseViewModel';
@@ -12,7 +13,8 @@ interface Props {
 }
 
 export function BoardControls({hasStones, viewModel}: Props): ReactElement {
-  const {isZoomed, toggleZoom} = viewModel.camera;
+  const {viewport, isZoomed, toggleZoom} = viewModel.camera;
+  const hasSideMargins = 2 * SHEET_HALF_WIDTH * viewport.scale < viewport.width;
   return (
     <DiagramControls
       leading={
@@ -24,7 +26,7 @@ export function BoardControls({hasStones, viewModel}: Props): ReactElement {
           onPress={viewModel.requestClear}
         />
       }>
-      <View style={isZoomed ? styles.controlRow : styles.controlColumn}>
+      <View style={hasSideMargins ? styles.controlColumn : styles.controlRow}>
         <IconButton
           variant="filled"
           icon="swap-vertical"
