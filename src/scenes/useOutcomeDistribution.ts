@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import {useSlicedTask, type TaskState} from 'components/hooks/useSlicedTask';
-import {useAppSelector} from 'data/redux/hooks';
+import {useSetting} from 'data/redux/useSetting';
 import {
   sampleOutcomes,
   type OutcomeDistribution,
@@ -11,7 +11,7 @@ export function useOutcomeDistribution(
   shot: ShotPreview | undefined,
   isEnabled = true,
 ): TaskState<OutcomeDistribution> {
-  const skillLevel = useAppSelector(state => state.settings.skillLevel);
+  const [skillLevel] = useSetting('skillLevel');
   const createTask = useMemo(
     () => shot && (() => sampleOutcomes(shot, skillLevel)),
     [shot, skillLevel],

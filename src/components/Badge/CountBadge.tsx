@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import type {CountResult} from 'domain/count';
+import type {Score} from 'domain/count';
 import {formatShortCount} from 'formatters/count';
 import {Badge} from './index';
 
@@ -8,7 +8,7 @@ export const ZERO_COUNT_ICONS = {
   none: 'circle-off-outline',
 } as const;
 
-export function CountBadge({count}: {count: CountResult}): ReactElement {
+export function CountBadge({count}: {count: Score}): ReactElement {
   const {scoringColor} = count;
   const label = formatShortCount(count);
   return scoringColor === 'measure' || scoringColor === 'none' ? (

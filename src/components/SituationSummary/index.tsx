@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {calculateCount} from 'domain/count';
+import {calculateScore} from 'domain/count';
 import type {SituationRecord} from 'domain/types';
 import {formatShortCount} from 'formatters/count';
 import {formatEndAndScore, formatOpponent} from 'formatters/situation';
@@ -22,7 +22,7 @@ export function SituationSummary({
   caption,
   ...touchableProps
 }: Props): ReactElement {
-  const count = calculateCount(record.stones);
+  const count = calculateScore(record.stones);
   const opponent = formatOpponent(record.situation);
   const endAndScore = formatEndAndScore(record.situation);
   return (

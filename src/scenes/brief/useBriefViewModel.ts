@@ -31,10 +31,7 @@ export function useBriefViewModel(record: SituationRecord): BriefViewModel {
   const [isPreparingImage, setIsPreparingImage] = useState(false);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const shot = useMemo(() => previewFirstCall(record), [record]);
-  const text = useMemo(
-    () => formatBriefText(record, shot?.delivery),
-    [record, shot],
-  );
+  const formatText = (): string => formatBriefText(record, shot?.delivery);
   const runShare = useExclusiveTask(() =>
     showToast(getText('brief.shareFailed'), 'warning'),
   );
@@ -50,10 +47,10 @@ export function useBriefViewModel(record: SituationRecord): BriefViewModel {
     }
 
     if (imageUri === null) {
-      await services.sharing.shareText(text);
+      await services.sharing.shareText(formatText());
       showToast(getText('brief.imageUnavailable'), 'warning');
     } else {
-      await services.sharing.shareTextWithImage(text, imageUri);
+      await services.sharing.shareTextWithImage(formatText(), imageUri);
     }
   }
 
@@ -63,7 +60,8 @@ export function useBriefViewModel(record: SituationRecord): BriefViewModel {
     isPreparingImage,
     isMenuOpen,
     shareWithImage: () => runShare(shareWithImage),
-    shareTextOnly: () => runShare(() => services.sharing.shareText(text)),
+    shareTextOnly: () =>
+      runShare(() => services.sharing.shareText(formatText())),
     openMenu: () => setIsMenuOpen(true),
     closeMenu: () => setIsMenuOpen(false),
     goBack: () => navigation.goBack(),

@@ -4,6 +4,7 @@ import {useToast} from 'components/Toast';
 import {useAppDispatch, useAppSelector} from 'data/redux/hooks';
 import {selectLoadStatus, type LoadStatus} from 'data/redux/selectors';
 import {flushWrites} from 'data/redux/store';
+import {useSetting} from 'data/redux/useSetting';
 import type {BoardOrientation} from 'domain/types';
 import {getText} from 'i18n';
 
@@ -18,9 +19,7 @@ interface ShellViewModel {
 export function useShellViewModel(): ShellViewModel {
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const boardOrientation = useAppSelector(
-    state => state.settings.boardOrientation,
-  );
+  const [boardOrientation] = useSetting('boardOrientation');
   const loadStatus = useAppSelector(selectLoadStatus);
   const loadProgress = useAppSelector(
     state => state.storageStatus.loadProgress,

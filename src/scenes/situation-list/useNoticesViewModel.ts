@@ -1,6 +1,6 @@
 import {useAppDispatch, useAppSelector} from 'data/redux/hooks';
-import {settingsActions} from 'data/redux/settings';
 import {storageActions} from 'data/redux/storageStatus';
+import {useSetting} from 'data/redux/useSetting';
 import {getText} from 'i18n';
 
 export interface NoticesViewModel {
@@ -13,9 +13,8 @@ export interface NoticesViewModel {
 
 export function useNoticesViewModel(): NoticesViewModel {
   const dispatch = useAppDispatch();
-  const isNoticeVisible = useAppSelector(
-    state => !state.settings.noticeAcknowledged,
-  );
+  const [isAcknowledged, setIsAcknowledged] = useSetting('noticeAcknowledged');
+  const isNoticeVisible = !isAcknowledged;
   const isDismissed = useAppSelector(
     state => state.storageStatus.isLoadReportDismissed,
   );
@@ -42,8 +41,7 @@ export function useNoticesViewModel(): NoticesViewModel {
     hasNotices: isNoticeVisible || loadWarnings.length > 0,
     isNoticeVisible,
     loadWarnings,
-    acknowledgeNotice: () =>
-      dispatch(settingsActions.updateSettings({noticeAcknowledged: true})),
+    acknowledgeNotice: () => setIsAcknowledged(true),
     dismissLoadWarnings: () => dispatch(storageActions.dismissLoadReport()),
   };
 }

@@ -13,6 +13,7 @@ import {useToast} from 'components/Toast';
 import {useAppDispatch, useAppSelector} from 'data/redux/hooks';
 import {selectSortedRecords} from 'data/redux/selectors';
 import {situationActions} from 'data/redux/situations';
+import {useSetting} from 'data/redux/useSetting';
 import {filterRecords} from 'domain/search';
 import type {NewSituationFields} from 'domain/situation';
 import type {LanguageSetting, SituationRecord} from 'domain/types';
@@ -60,6 +61,7 @@ export function useSituationListViewModel(): SituationListViewModel {
   const dispatch = useAppDispatch();
   const navigation = useNavigation<Navigation>();
   const showToast = useToast();
+  const [language] = useSetting('language');
   const listRef = useRef<FlatList<SituationRecord>>(null);
   const [overlay, setOverlay] = useState<ListOverlay | null>(null);
   const [query, setQuery] = useState('');
@@ -106,7 +108,7 @@ export function useSituationListViewModel(): SituationListViewModel {
     listRef,
     records,
     isBookEmpty: allRecords.length === 0,
-    language: useAppSelector(state => state.settings.language),
+    language,
     currentTime: useCurrentTime(),
     query,
     overlay,

@@ -65,7 +65,7 @@ export function getShotRequest({
   weight,
   targetX,
   targetY,
-}: CallDetails): ShotRequest | null {
+}: Pick<CallDetails, keyof ShotRequest>): ShotRequest | null {
   return targetX === null || targetY === null
     ? null
     : {turn, isLeftHanded, weight, targetX, targetY};
@@ -73,7 +73,7 @@ export function getShotRequest({
 
 export function findStone(
   stones: readonly SheetStone[],
-  stoneId: string | undefined,
+  stoneId: string,
 ): SheetStone | undefined {
   return stones.find(stone => stone.id === stoneId);
 }

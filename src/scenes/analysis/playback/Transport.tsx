@@ -4,7 +4,7 @@ import {CountBadge} from 'components/Badge/CountBadge';
 import {useAnnouncement} from 'components/hooks/useAnnouncement';
 import {IconButton} from 'components/IconButton';
 import {Text} from 'components/Text';
-import {calculateCount} from 'domain/count';
+import {calculateScore} from 'domain/count';
 import {isEndComplete} from 'domain/game';
 import type {SituationRecord} from 'domain/types';
 import {formatCallName} from 'formatters/call';
@@ -57,7 +57,7 @@ export function Transport({record, playback}: Props): ReactElement {
   const {shot, isPlaying} = playback;
   const {isNarrow} = useScreenLayout();
   const {title, caption} = describeStep(record, playback);
-  const count = calculateCount(shot?.outcome.stones ?? playback.stones);
+  const count = calculateScore(shot?.outcome.stones ?? playback.stones);
   const countCaption = getText(
     shot ? 'analysis.countAfter' : 'analysis.countNow',
   );

@@ -55,7 +55,6 @@ export function TargetDiagram({viewport, viewModel}: Props): ReactElement {
     });
 
   const tap = Gesture.Tap()
-    .withTestId('target-tap')
     .maxDistance(TAP_SLOP)
     .runOnJS(true)
     .onEnd(event =>

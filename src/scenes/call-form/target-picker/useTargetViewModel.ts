@@ -9,10 +9,15 @@ import {
   type Region,
 } from 'components/SheetDiagram/regions';
 import {getTarget, isHittingWeight} from 'domain/calls';
-import {calculateCount, type CountResult} from 'domain/count';
+import {calculateScore, type Score} from 'domain/count';
 import {isEndComplete} from 'domain/game';
 import {clampToSheet, type Point} from 'domain/sheet';
-import type {CallDetails, SheetStone, SituationRecord} from 'domain/types';
+import type {
+  CallDetails,
+  SheetStone,
+  Situation,
+  SituationRecord,
+} from 'domain/types';
 import {formatCount} from 'formatters/count';
 import {formatHit, formatShotWarning} from 'formatters/shot';
 import {formatZoneAndSide} from 'formatters/stone';
@@ -41,7 +46,7 @@ export interface TargetViewModel {
   stones: SheetStone[];
   shot: ShotPreview | undefined;
   target: Point | null;
-  count: CountResult;
+  count: Score;
   region: Region;
   isExpanded: boolean;
   nudgeStepMeters: number;
@@ -64,6 +69,40 @@ function createShotNote(shot: ShotPreview | undefined): NoteProps {
         text: formatHit(shot) ?? formatZoneAndSide(shot.markerPosition),
       }
     : {severity: 'warning', text: warning};
+}
+
+/** Depends on the delivery fields only, so that typing the purpose runs no simulation. */
+function useDraftShot(
+  situation: Situation,
+  stones: SheetStone[],
+  callIndex: number,
+  {thrower, turn, isLeftHanded, weight, targetX, targetY}: CallDetails,
+): ShotPreview | undefined {
+  return useMemo(() => {
+    const request = getShotRequest({
+      turn,
+      isLeftHanded,
+      weight,
+      targetX,
+      targetY,
+    });
+    return request
+      ? previewShot(
+          createShotSetup(situation, stones, callIndex, thrower),
+          request,
+        )
+      : undefined;
+  }, [
+    callIndex,
+    isLeftHanded,
+    situation,
+    stones,
+    targetX,
+    targetY,
+    thrower,
+    turn,
+    weight,
+  ]);
 }
 
 /** Grows to keep the target in view but never shrinks, which would move the ice under a drag. */
@@ -95,14 +134,8 @@ export function useTargetViewModel({
   const playedCount = shots.length;
   const stones = positions[playedCount];
   const target = getTarget(details);
-  const request = getShotRequest(details);
-  const shot = request
-    ? previewShot(
-        createShotSetup(record.situation, stones, callIndex, details.thrower),
-        request,
-      )
-    : undefined;
-  const count = calculateCount(shot?.outcome.stones ?? stones);
+  const shot = useDraftShot(record.situation, stones, callIndex, details);
+  const count = calculateScore(shot?.outcome.stones ?? stones);
   const isHit = isHittingWeight(details.weight);
 
   const [expansionChoice, setIsExpanded] = useState<boolean>();

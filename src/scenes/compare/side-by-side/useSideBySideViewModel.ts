@@ -1,7 +1,7 @@
 import {useMemo, useState} from 'react';
 import {getDiagramRegion, type Region} from 'components/SheetDiagram/regions';
 import {findDifferingStoneIds} from 'domain/comparison';
-import {calculateCount, type CountResult} from 'domain/count';
+import {calculateScore, type Score} from 'domain/count';
 import {isInPlay} from 'domain/sheet';
 import type {SheetStone, SituationRecord} from 'domain/types';
 import {joinParts} from 'formatters/text';
@@ -15,7 +15,7 @@ export interface Side {
   record: SituationRecord;
   shot: ShotPreview | undefined;
   stones: SheetStone[];
-  count: CountResult;
+  count: Score;
   differingStoneIds: string[];
 }
 
@@ -44,7 +44,7 @@ export function useSideBySideViewModel(
     record,
     shot: shots[index],
     stones: stoneLists[index],
-    count: calculateCount(stoneLists[index]),
+    count: calculateScore(stoneLists[index]),
     differingStoneIds: findDifferingStoneIds(
       stoneLists[index],
       stoneLists[1 - index],

@@ -9,8 +9,8 @@ import {useStableCallback} from 'components/hooks/useStableCallback';
 import type {NoteProps} from 'components/Note';
 import {useAppDispatch, useAppSelector} from 'data/redux/hooks';
 import {selectCount} from 'data/redux/selectors';
-import {settingsActions} from 'data/redux/settings';
 import {situationActions} from 'data/redux/situations';
+import {useSetting} from 'data/redux/useSetting';
 import type {CountResult} from 'domain/count';
 import {listProtectedStoneIds} from 'domain/guardRules';
 import {resolvePosition} from 'domain/placement';
@@ -75,7 +75,7 @@ export function useHouseViewModel(
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
   const count = useAppSelector(state => selectCount(state, situationId));
-  const orientation = useAppSelector(state => state.settings.boardOrientation);
+  const [orientation, setOrientation] = useSetting('boardOrientation');
   const [selectedStoneId, setSelectedStoneId] = useState<string>();
   const [menuStoneId, setMenuStoneId] = useState<string>();
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
@@ -138,10 +138,7 @@ export function useHouseViewModel(
       stoneActions.addStone(color, NEW_STONE_POSITION);
       revealStone(resolvePosition(NEW_STONE_POSITION, record.stones));
     },
-    flipBoard: () =>
-      dispatch(
-        settingsActions.updateSettings({boardOrientation: nextOrientation}),
-      ),
+    flipBoard: () => setOrientation(nextOrientation),
     requestClear: () => setIsConfirmingClear(true),
     clearStones: () => dispatch(situationActions.clearStones(situationId)),
     closeOverlay: () => {

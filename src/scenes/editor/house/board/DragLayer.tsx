@@ -33,9 +33,7 @@ function DraggedStone({
       : {opacity: 0};
   });
   return (
-    <Animated.View
-      testID={`dragged-${color}-stone`}
-      style={[stoneStyles.anchor, animatedStyle]}>
+    <Animated.View style={[stoneStyles.anchor, animatedStyle]}>
       <View style={styles.dragHalo} />
       <StoneSprite color={color} scale={scale} />
     </Animated.View>
@@ -58,9 +56,7 @@ function SnapOutline({
   });
   const diameter = STONE_DIAMETER * scale;
   return (
-    <Animated.View
-      testID="snap-outline"
-      style={[stoneStyles.anchor, animatedStyle]}>
+    <Animated.View style={[stoneStyles.anchor, animatedStyle]}>
       <View style={[styles.snapOutline, {width: diameter, height: diameter}]} />
     </Animated.View>
   );
